@@ -1,0 +1,8 @@
+import { StyleSheet, Text } from "react-native";
+import { colors, typography } from "../theme";
+
+export default function AppText({ variant = "body", color, style, ...textProps }) {
+  return <Text style={[styles.text, styles[variant], color && { color }, style]} {...textProps} />;
+}
+
+const styles = StyleSheet.create({ text: { color: colors.text }, ...typography });

@@ -1,0 +1,111 @@
+import { memo, useEffect, useMemo, useRef } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { Dropdown } from "react-native-element-dropdown";
+import { OTHER } from "../../domain/fields";
+import { selectVisibleError } from "../../state/formStore";
+import { colors, radii, spacing, typography } from "../../theme";
+import { useAccent } from "../accent";
+import Icon from "../Icon";
+import Touchable from "../Touchable";
+import { useLayout } from "../useLayout";
+import FieldLabel, { formatFieldLabel } from "./FieldLabel";
+import { useForm, useFormState } from "./formContext";
+import { ChoiceSymbol, PickerHeader, PickerOption } from "./PickerOption";
+import { selectBoxStyles } from "./selectBoxStyles";
+
+const MAX_LIST_WIDTH = 420;
+const NO_CHOICE = { value: "", label: "None" };
+
+// The dropdown mutates its items, so each picker gets its own.
+function buildItems(field) {
+  const items = Object.entries(field.choices).map(([value, label]) => ({ value, label }));
+  return field.isOptional ? [{ ...NO_CHOICE }, ...items] : items;
+}
+
+function PickerField({ field }) {
+  const { key } = field;
+  const form = useForm();
+  const accent = useAccent();
+  const { contentWidth, windowHeight } = useLayout();
+  const value = useFormState((state) => state.values[key]);
+  const hasError = useFormState((state) => Boolean(selectVisibleError(state, key)));
+  const items = useMemo(() => buildItems(field), [field]);
+  const dropdownRef = useRef(null);
+  const showsSymbol = field.buildSymbol && !field.widthRatio && value !== "" && value !== OTHER;
+
+  useEffect(() => {
+    form.registerNode(key, "picker", { open: () => dropdownRef.current?.open() });
+  }, [form, key]);
+
+  function selectValue(newValue) {
+    form.changeValues({ [key]: newValue });
+    if (newValue === OTHER) form.focusFieldAfterRender(field.otherField.key);
+  }
+
+  return (
+    <>
+      <FieldLabel>{formatFieldLabel(field)}</FieldLabel>
+      {/* The dropdown has no role, and VoiceOver reads its list as one element; the choices are also actions here. */}
+      <Touchable
+        role="combobox"
+        aria-label={`${field.label}, ${field.choices[value] ?? "not chosen"}`}
+        accessibilityActions={items.map((item) => ({ name: `choose:${item.value}`, label: item.label }))}
+        onAccessibilityAction={({ nativeEvent }) => selectValue(nativeEvent.actionName.replace("choose:", ""))}
+        onPress={() => dropdownRef.current.open()}
+        style={[selectBoxStyles.box, hasError && selectBoxStyles.invalidBox]}
+      >
+        <Dropdown
+          ref={dropdownRef}
+          mode="modal"
+          autoScroll={false}
+          inverted={false}
+          data={items}
+          labelField="label"
+          valueField="value"
+          value={value}
+          placeholder="Choose"
+          maxHeight={windowHeight * 0.85}
+          onFocus={Keyboard.dismiss}
+          onChange={(item) => selectValue(item.value)}
+          renderItem={(item) => <PickerOption field={field} item={item} isSelected={item.value === value} />}
+          renderLeftIcon={() =>
+            showsSymbol && (
+              <View style={styles.symbol}>
+                <ChoiceSymbol field={field} value={value} size={30} />
+              </View>
+            )
+          }
+          renderRightIcon={() => <Icon name="chevron-down" size={24} color={colors.secondaryText} />}
+          flatListProps={{
+            ListHeaderComponent: <PickerHeader field={field} />,
+            accessibilityLabel: `${field.label} choices`,
+          }}
+          activeColor={accent.tint}
+          backgroundColor={colors.backdrop}
+          placeholderStyle={[styles.text, styles.placeholder]}
+          selectedTextStyle={[styles.text, value === "" && styles.placeholder]}
+          containerStyle={[
+            styles.list,
+            { width: Math.min(contentWidth, MAX_LIST_WIDTH), maxHeight: windowHeight * 0.85 },
+          ]}
+        />
+      </Touchable>
+    </>
+  );
+}
+
+export default memo(PickerField);
+
+const styles = StyleSheet.create({
+  text: { ...typography.value, paddingVertical: 13, color: colors.text },
+  placeholder: { ...typography.body, color: colors.secondaryText },
+  symbol: { marginRight: spacing.md },
+  list: {
+    left: 0,
+    alignSelf: "center",
+    overflow: "hidden",
+    paddingBottom: spacing.md,
+    borderWidth: 0,
+    borderRadius: radii.dialog,
+  },
+});

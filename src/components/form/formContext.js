@@ -1,0 +1,13 @@
+import { createContext, use } from "react";
+import { useStore } from "zustand";
+
+/** Provides the object that `createForm` returns. */
+export const FormContext = createContext(null);
+
+export function useForm() {
+  return use(FormContext);
+}
+
+export function useFormState(selector) {
+  return useStore(useForm().store, selector);
+}

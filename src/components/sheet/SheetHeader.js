@@ -1,0 +1,16 @@
+import Badge from "../Badge";
+import { useFormState } from "../form/formContext";
+import Header from "../Header";
+
+/** `editedPositionNo` is set when the sheet edits a stored position. */
+export default function SheetHeader({ kind, customer, editedPositionNo }) {
+  const recordedCount = useFormState((state) => state.context.usedPositionNumbers.length);
+  const badgeLabel = editedPositionNo ? `Pos ${editedPositionNo}` : `${recordedCount} recorded`;
+  return (
+    <Header
+      title={kind.label}
+      subtitle={customer.name}
+      accessory={<Badge label={badgeLabel} allowFontScaling={false} />}
+    />
+  );
+}
