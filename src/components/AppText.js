@@ -5,4 +5,4 @@ export default function AppText({ variant = "body", color, style, ...textProps }
   return <Text style={[styles.text, styles[variant], color && { color }, style]} {...textProps} />;
 }
 
-const styles = StyleSheet.create({ text: { color: colors.text }, ...typography });
+const styles = StyleSheet.create({ text: { minWidth: 0, color: colors.text }, ...typography });

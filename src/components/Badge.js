@@ -3,11 +3,11 @@ import { radii, spacing } from "../theme";
 import { useAccent } from "./accent";
 import AppText from "./AppText";
 
-export default function Badge({ label, accent: accentOverride, ...textProps }) {
+export default function Badge({ label, accent: accentOverride }) {
   const accent = useAccent(accentOverride);
   return (
     <View style={[styles.badge, { backgroundColor: accent.tint }]}>
-      <AppText variant="badge" color={accent.color} {...textProps}>
+      <AppText variant="badge" color={accent.color}>
         {label}
       </AppText>
     </View>

@@ -4,7 +4,7 @@ import { contentColumn, FIXED_AREA_MAX_FONT_SCALE, spacing } from "../theme";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 
-export default function Header({ title, subtitle, accessory }) {
+export default function Header({ title, subtitle, subtitleLineCount = 1, accessory }) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
@@ -14,7 +14,11 @@ export default function Header({ title, subtitle, accessory }) {
           {title}
         </AppText>
         {subtitle && (
-          <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}>
+          <AppText
+            variant="caption"
+            numberOfLines={subtitleLineCount}
+            maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

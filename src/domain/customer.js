@@ -22,8 +22,7 @@ export function validateCustomer(values) {
 
 export function getInitials(name) {
   const letters = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
-  const initials = letters.length > 1 ? letters[0] + letters.at(-1) : (letters[0] ?? "#");
-  return initials.toUpperCase();
+  return letters.slice(0, 2).join("").toUpperCase() || "#";
 }
 
 function buildSearchText({ name, address, phone, email }) {

@@ -8,14 +8,16 @@ export function formatSize({ widthMm, heightMm, height2Mm }) {
   return height2Mm ? `${widthMm} × ${heightMm} / ${height2Mm}` : `${widthMm} × ${heightMm}`;
 }
 
-/** Returns the main choices of `position`, then every recorded millimetre value that `formatSize` omits. */
-export function formatDetails(kind, position) {
-  const choices = kind.listSummaryPhrases(position).filter(Boolean);
-  const depths = kind.millimetreFields
-    .filter((field) => field.summaryLabel && position[field.key] !== null)
-    .map((field) => [field.summaryLabel, position[field.key], "mm"].join(NO_BREAK_SPACE));
-  // An abbreviation such as RC3 keeps its capitals.
-  return joinPhrases([...choices.map((label) => (/^.[A-Z]/.test(label) ? label : lowerFirstLetter(label))), ...depths]);
+export function formatChoices(kind, position) {
+  const labels = kind.listSummaryPhrases(position).filter(Boolean);
+  return joinPhrases(labels.map(lowerFirstLetter));
+}
+
+/** Returns every recorded millimetre value that `formatSize` omits. */
+export function formatDepths(kind, position) {
+  const recordedFields = kind.millimetreFields.filter((field) => field.summaryLabel && position[field.key] !== null);
+  const phrases = recordedFields.map((field) => `${field.summaryLabel} ${position[field.key]} mm`);
+  return joinPhrases(phrases.map((phrase) => phrase.replaceAll(" ", NO_BREAK_SPACE)));
 }
 
 export function formatCaption(kind, record) {

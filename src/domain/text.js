@@ -47,8 +47,9 @@ export function formatCount(count, noun) {
   return `${count} ${pluralize(count, noun)}`;
 }
 
+/** An abbreviation such as RC3 keeps its capitals. */
 export function lowerFirstLetter(text) {
-  return text.charAt(0).toLowerCase() + text.slice(1);
+  return text.replace(/^[A-Z](?![A-Z])/, (letter) => letter.toLowerCase());
 }
 
 /** Joins the non-empty `phrases` into one caption line that starts with a capital. */

@@ -1,4 +1,5 @@
 import { useCallback } from "react";
+import { StyleSheet } from "react-native";
 import Button from "../components/Button";
 import ContentList from "../components/ContentList";
 import CustomerRow from "../components/customers/CustomerRow";
@@ -13,6 +14,7 @@ import { formatRelativeDate } from "../domain/dates";
 import { loadCustomers } from "../services/customers";
 import { useAdapters } from "../state/adapters";
 import { useStoredData } from "../state/useStoredData";
+import { spacing } from "../theme";
 
 export default function HomeScreen({ navigation }) {
   const { clock } = useAdapters();
@@ -51,7 +53,7 @@ export default function HomeScreen({ navigation }) {
       header={<HomeHeader>{hasCustomers && <SearchField query={query} onChangeQuery={setQuery} />}</HomeHeader>}
       footer={
         <>
-          {hasCustomers && <Button {...newCustomerAction} />}
+          {hasCustomers && <Button {...newCustomerAction} style={styles.newCustomerButton} />}
           <HomeLinks />
         </>
       }
@@ -71,3 +73,5 @@ export default function HomeScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ newCustomerButton: { marginBottom: spacing.sm } });

@@ -37,7 +37,7 @@ export default function SurveyFileScreen({ route }) {
 
   return (
     <Screen
-      header={<Header title="Survey file" subtitle={survey.customer.fileName} />}
+      header={<Header title="Survey file" subtitle={survey.customer.fileName} subtitleLineCount={3} />}
       footer={<ActionRow primary={copyAction} />}
     >
       <ContentList

@@ -70,7 +70,14 @@ export default function SurveyViewScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<Header title={customer.name} subtitle={formatSubtitle(customer, positions)} accessory={fileButton} />}
+      header={
+        <Header
+          title={customer.name}
+          subtitle={formatSubtitle(customer, positions)}
+          subtitleLineCount={2}
+          accessory={fileButton}
+        />
+      }
       footer={positions.length > 0 && <ShareActions customerId={customerId} onSettled={reload} />}
     >
       <ContentList

@@ -29,7 +29,8 @@ export function useDraftAutosave(store, sheet) {
         else discardDraft(adapters, sheet);
         isWritePending = false;
       } catch {
-        if (!hasReportedFailure) showStorageErrorToast("This sheet will be lost if the app closes.");
+        if (hasReportedFailure || !selectIsDirty(state)) return;
+        showStorageErrorToast("This sheet will be lost if the app closes.");
         hasReportedFailure = true;
       }
     }

@@ -24,5 +24,5 @@ export default function ClearCounts({ plan }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, paddingVertical: spacing.lg },
-  count: { flexGrow: 1, alignItems: "center" },
+  count: { flexGrow: 1, minWidth: "30%", alignItems: "center" },
 });

@@ -8,13 +8,10 @@ import SectionTitle from "../SectionTitle";
 import ClearCounts from "./ClearCounts";
 import ClearCustomerRow from "./ClearCustomerRow";
 
-// With more customers than this, the warning goes above the list, where it is seen without scrolling.
-const SHORT_LIST_LENGTH = 3;
-
 function formatWarning({ unsharedCount }) {
   if (unsharedCount === 0) return "This cannot be undone.";
   const verb = unsharedCount === 1 ? "has" : "have";
-  return `This cannot be undone. ${formatCount(unsharedCount, "survey")} ${verb} work that was not shared.`;
+  return `This cannot be undone. ${formatCount(unsharedCount, "survey")} ${verb} unshared changes.`;
 }
 
 function NoMatches({ message }) {
@@ -35,8 +32,6 @@ export default function ClearList({ choices, candidates, plan, isSummaryPinned, 
 
   const customers = candidates ?? plan?.customers ?? [];
   const hasSummary = plan !== null && !plan.isEmpty;
-  const isLongList = customers.length > SHORT_LIST_LENGTH;
-  const renderWarning = (style) => <Banner accent={accents.error} message={formatWarning(plan)} style={style} />;
 
   const header = (
     <>
@@ -45,7 +40,7 @@ export default function ClearList({ choices, candidates, plan, isSummaryPinned, 
       {candidates?.length === 0 && <NoMatches message="No customer matches." />}
       {plan && <SectionTitle>Will be removed</SectionTitle>}
       {plan?.isEmpty && <NoMatches message="Nothing matches. Every survey was changed more recently." />}
-      {hasSummary && isLongList && renderWarning(styles.leadingWarning)}
+      {hasSummary && <Banner accent={accents.error} message={formatWarning(plan)} style={styles.warning} />}
       {hasSummary && <ClearCounts plan={plan} />}
     </>
   );
@@ -56,7 +51,6 @@ export default function ClearList({ choices, candidates, plan, isSummaryPinned, 
       data={customers}
       onLayout={revealSummary}
       ListHeaderComponent={header}
-      ListFooterComponent={hasSummary && !isLongList ? renderWarning(styles.trailingWarning) : null}
       renderItem={({ item, index }) => (
         <ClearCustomerRow
           customer={item}
@@ -69,7 +63,4 @@ export default function ClearList({ choices, candidates, plan, isSummaryPinned, 
   );
 }
 
-const styles = StyleSheet.create({
-  leadingWarning: { marginBottom: spacing.md },
-  trailingWarning: { marginTop: spacing.md },
-});
+const styles = StyleSheet.create({ warning: { marginBottom: spacing.md } });

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import { formatCount } from "../../domain/text";
 import { accents, spacing } from "../../theme";
 import AppText from "../AppText";
 import SearchField from "../SearchField";
@@ -9,7 +8,7 @@ import ScopeCard from "./ScopeCard";
 
 function describeEverything(customerCount) {
   if (customerCount === 0) return "Leftover survey files on this phone";
-  return `${customerCount > 1 ? "All" : "The"} ${formatCount(customerCount, "customer")} on this phone`;
+  return customerCount === 1 ? "The only customer on this phone" : `All ${customerCount} customers on this phone`;
 }
 
 /** `selection` is `{ scopeType, customer, daysText }`; `search` is the result of `useCustomerSearch`. */
@@ -23,7 +22,7 @@ export default function ScopeChoices({ selection, cutoff, customerCount, search,
       <ScopeCard title="One customer" subtitle="Choose from your list" {...getCardProps("customer")}>
         {selection.customer ? (
           <View style={styles.chosenCustomer}>
-            <AppText variant="value" style={styles.chosenName}>
+            <AppText variant="value" numberOfLines={2} style={styles.chosenName}>
               {selection.customer.name}
             </AppText>
             <TextButton label="Change" color={accents.error.color} onPress={() => onChange({ customer: null })} />

@@ -13,8 +13,8 @@ export default function DeleteCustomerDialog({ customer, positionCount, onDismis
   const navigation = useNavigation();
   const form = useForm();
   const [isDeleting, setIsDeleting] = useState(false);
-  const shareState = getShareState(customer);
-  const shareWarning = positionCount > 0 && !shareState.isCurrent ? ` ${shareState.label}.` : "";
+  const hasUnsharedWork = positionCount > 0 && !getShareState(customer).isCurrent;
+  const shareWarning = hasUnsharedWork ? " The latest changes have not been shared." : "";
 
   async function handleConfirm() {
     setIsDeleting(true);
@@ -31,8 +31,8 @@ export default function DeleteCustomerDialog({ customer, positionCount, onDismis
 
   return (
     <DeleteDialog
-      title={`Delete ${customer.name}?`}
-      message={`This removes ${formatCount(positionCount, "position")} and the survey file, and cannot be undone.${shareWarning}`}
+      title="Delete this customer?"
+      message={`This removes ${customer.name}, ${formatCount(positionCount, "position")} and the survey file. It cannot be undone.${shareWarning}`}
       confirmLabel="Delete customer"
       isBusy={isDeleting}
       onConfirm={handleConfirm}

@@ -34,7 +34,7 @@ export default function HomeLinks() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", marginTop: spacing.xs, marginBottom: -spacing.xs },
+  row: { flexDirection: "row", marginVertical: -spacing.xs },
   link: {
     flexGrow: 1,
     flexDirection: "row",

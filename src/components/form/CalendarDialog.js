@@ -49,8 +49,15 @@ export default function CalendarDialog({ selectedDate, onSelect, onDismiss }) {
       <View key={weekdayIndex} style={styles.day} />
     );
 
+  const buttons = (
+    <View style={styles.row}>
+      <Button variant="quiet" label="Cancel" onPress={onDismiss} style={styles.button} />
+      <Button variant="tinted" label="Today" onPress={() => onSelect(today)} style={styles.button} />
+    </View>
+  );
+
   return (
-    <AppDialog onDismiss={onDismiss} contentStyle={styles.content}>
+    <AppDialog actions={buttons} onDismiss={onDismiss} contentStyle={styles.content}>
       <View style={styles.row}>
         <IconButton
           icon="chevron-left"
@@ -93,16 +100,12 @@ export default function CalendarDialog({ selectedDate, onSelect, onDismiss }) {
           </View>
         ))}
       </View>
-      <View style={styles.row}>
-        <Button variant="quiet" label="Cancel" onPress={onDismiss} style={styles.button} />
-        <Button variant="tinted" label="Today" onPress={() => onSelect(today)} style={styles.button} />
-      </View>
     </AppDialog>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.sm + 2, paddingBottom: spacing.sm + 2 },
+  content: { paddingHorizontal: spacing.sm + 2, paddingTop: spacing.md },
   row: { flexDirection: "row", alignItems: "center" },
   centredText: { flex: 1, textAlign: "center" },
   weeks: { height: MAX_WEEK_COUNT * sizes.touchTarget },
@@ -113,5 +116,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radii.input,
   },
-  button: { flex: 1, margin: spacing.xs },
+  button: { flex: 1 },
 });

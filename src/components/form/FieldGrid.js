@@ -2,9 +2,9 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
 import { useLayout } from "../useLayout";
 import DateField from "./DateField";
-import FieldMessages from "./FieldMessages";
 import { useForm } from "./formContext";
 import PickerField from "./PickerField";
+import RowMessages from "./RowMessages";
 import TextField from "./TextField";
 
 const CONTROLS_BY_TYPE = { choice: PickerField, date: DateField };
@@ -48,19 +48,6 @@ export default function FieldGrid({ fields, trailingContent }) {
     );
   }
 
-  function renderMessages({ key }) {
-    return (
-      <View
-        key={`${key}Messages`}
-        ref={(node) => form.registerNode(key, "messages", node)}
-        collapsable={false}
-        style={styles.messages}
-      >
-        <FieldMessages fieldKey={key} />
-      </View>
-    );
-  }
-
   const rows = packRows(fields, getRatio);
   const { freeRatio } = rows.at(-1);
   const trailingCell = trailingContent && (
@@ -71,7 +58,7 @@ export default function FieldGrid({ fields, trailingContent }) {
   const children = rows.flatMap((row) => [
     ...row.fields.map(renderCell),
     row === rows.at(-1) && freeRatio > 0 && trailingCell,
-    ...row.fields.map(renderMessages),
+    <RowMessages key={`${row.fields[0].key}Messages`} fields={row.fields} />,
   ]);
 
   return (
@@ -95,5 +82,4 @@ const styles = StyleSheet.create({
     marginHorizontal: -GUTTER / 2,
   },
   cell: { paddingTop: spacing.md, paddingHorizontal: GUTTER / 2 },
-  messages: { width: "100%", paddingHorizontal: GUTTER / 2 },
 });

@@ -9,12 +9,19 @@ const MULTILINE_MIN_HEIGHT = 104;
 const UNIT_CHARACTER_WIDTH = 11;
 
 /** Paper's outlined input in the app's style. `isProminent` uses the large figures of a measurement. */
-export default function Input({ unit, isProminent = false, hasError = false, multiline = false, ...inputProps }) {
+export default function Input({
+  unit,
+  isProminent = false,
+  hasError = false,
+  multiline = false,
+  maxFontSizeMultiplier = 2,
+  ...inputProps
+}) {
   const accent = useAccent();
-  const fontScale = Math.min(useLayout().fontScale, inputProps.maxFontSizeMultiplier ?? Infinity);
+  const fontScale = Math.min(useLayout().fontScale, maxFontSizeMultiplier);
   const textStyle = isProminent ? styles.prominentText : styles.text;
   const sizeStyle = multiline
-    ? { minHeight: MULTILINE_MIN_HEIGHT }
+    ? { minHeight: MULTILINE_MIN_HEIGHT * fontScale }
     : { height: Math.max(sizes.input, typography.measurement.fontSize * fontScale + spacing.xl) };
   const unitStyle = unit && { paddingRight: spacing.lg + unit.length * UNIT_CHARACTER_WIDTH * fontScale };
 
@@ -25,6 +32,7 @@ export default function Input({ unit, isProminent = false, hasError = false, mul
         error={hasError}
         aria-invalid={hasError}
         multiline={multiline}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         activeOutlineColor={accent.color}
         selectionColor={accent.color}
         placeholderTextColor={colors.secondaryText}
@@ -52,7 +60,7 @@ const styles = StyleSheet.create({
   outline: { borderRadius: radii.input },
   content: { paddingLeft: 14, paddingRight: 14 },
   text: { fontFamily: fonts.semiBold },
-  prominentText: typography.measurement,
+  prominentText: { fontFamily: fonts.bold, fontVariant: typography.measurement.fontVariant },
   placeholder: { fontFamily: fonts.medium },
   multiline: { paddingTop: 14, paddingBottom: 14 },
   unit: { position: "absolute", right: 14, pointerEvents: "none" },

@@ -10,7 +10,7 @@ import Input from "./Input";
 
 const NEXT_FIELD_PROPS = { returnKeyType: "next", submitBehavior: "submit" };
 
-export const NUMBER_INPUT_PROPS = { keyboardType: "number-pad", isProminent: true, selectTextOnFocus: true };
+export const NUMBER_INPUT_PROPS = { keyboardType: "number-pad", isProminent: true };
 
 const NUMBER_FIELD_PROPS = {
   ...NUMBER_INPUT_PROPS,

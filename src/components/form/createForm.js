@@ -10,7 +10,7 @@ const RENDER_DELAY_MS = 100;
  * `fields` are in screen order. `findNextKey(values, key)` names the field that Next moves to, or null.
  */
 export function createForm({ store, fields, findNextKey }) {
-  // By field key: `input` (has focus), `picker` (has open), and the `cell`, `messages` and `grid` views.
+  // By field key: `input` (has focus), `picker` (has open), and the `cell`, `messages`, `grid` and `card` views.
   const nodesByKey = Object.fromEntries(fields.map(({ key }) => [key, {}]));
   let scroller = null;
   let lastSavedAt = -Infinity;
@@ -18,8 +18,8 @@ export function createForm({ store, fields, findNextKey }) {
   function scrollToField(key) {
     // Runs after the next layout, which may add an error message or the field itself.
     requestAnimationFrame(() => {
-      const { grid, messages, cell } = nodesByKey[key];
-      scroller?.revealViews([grid, messages, cell].filter(Boolean));
+      const { card, grid, messages, cell } = nodesByKey[key];
+      scroller?.revealViews([card, grid, messages, cell].filter(Boolean));
     });
   }
 

@@ -28,12 +28,13 @@ function SameAsButton({ kind, position }) {
 }
 
 export default function DrawingCard({ kind }) {
+  const form = useForm();
   const fields = useActiveFields(kind, kind.drawingFields);
   const copiedPosition = useFormState(({ values, context }) =>
     hasMeasurements(kind, values) ? null : context.latestPosition,
   );
   return (
-    <Card>
+    <Card ref={(node) => fields.forEach(({ key }) => form.registerNode(key, "card", node))}>
       <SheetDrawing kind={kind} />
       <FieldGrid
         fields={fields}

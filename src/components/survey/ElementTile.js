@@ -6,6 +6,9 @@ import Card from "../Card";
 import IconTile from "../IconTile";
 import { useLayout } from "../useLayout";
 
+// Lets a narrow tile break a label after its slash.
+const ZERO_WIDTH_SPACE = "\u200b";
+
 export default function ElementTile({ label, icon, count, accent, isFilled = false, onPress }) {
   const { isLargeText, isSingleColumn } = useLayout();
   const countColor = count > 0 ? accent.color : colors.secondaryText;
@@ -32,7 +35,7 @@ export default function ElementTile({ label, icon, count, accent, isFilled = fal
         </AppText>
       </View>
       <AppText variant={isSingleColumn ? "action" : "rowTitle"} color={isFilled && colors.surface}>
-        {label}
+        {isSingleColumn ? label.replace("/", `/${ZERO_WIDTH_SPACE}`) : label}
       </AppText>
     </Card>
   );

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { getKind } from "../../domain/kinds";
 import { listHints } from "../../domain/positionRules";
-import { formatDetails, formatSize } from "../../domain/positionSummary";
+import { formatChoices, formatDepths, formatSize } from "../../domain/positionSummary";
 import { accents, colors, kindAccents, radii, spacing } from "../../theme";
 import AppText from "../AppText";
 import Badge from "../Badge";
@@ -35,7 +35,10 @@ function PositionRow({ position, isFirst, isLast, onPress }) {
             {formatSize(position)}
             <AppText variant="secondary"> mm</AppText>
           </AppText>
-          <AppText variant="caption">{formatDetails(kind, position)}</AppText>
+          <AppText variant="caption" numberOfLines={isLargeText ? 4 : 2}>
+            {formatChoices(kind, position)}
+          </AppText>
+          <AppText variant="caption">{formatDepths(kind, position)}</AppText>
           {listHints(kind, position).length > 0 && (
             <View style={styles.warning}>
               <Badge label="Check size" accent={accents.warning} />

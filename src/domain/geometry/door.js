@@ -53,16 +53,15 @@ function buildArmour(leaf, strokes) {
 export function buildDoorElevation(record, bounds) {
   const box = fitBox(record.widthMm ?? TYPICAL_WIDTH_MM, record.heightMm ?? TYPICAL_HEIGHT_MM, bounds);
   const strokes = getStrokes(box, bounds);
-  const frameThickness = strokes.frame + strokes.hairline;
+  const frameThickness = strokes.frame + strokes.line - 2 * strokes.hairline;
   // The frame has no sill, so the leaf reaches the floor line.
   const leafBox = insetBox(box, frameThickness);
   leafBox.height += frameThickness - strokes.line + strokes.hairline;
   const leaf = insetBox(leafBox, strokes.hairline);
-  const solidPaint = record.isArmoured ? "frame" : "paper";
 
   const primitives = [
-    ...createOutlinedRectangle(box, record.isArmoured ? "outline" : "frame", strokes.line),
-    ...createOutlinedRectangle(leafBox, record.doorType === "glass" ? "glass" : solidPaint, strokes.hairline),
+    ...createOutlinedRectangle(box, record.isArmoured ? "outline" : "paper", strokes.line),
+    ...createOutlinedRectangle(leafBox, record.doorType === "glass" ? "glass" : "frame", strokes.hairline),
     ...(record.isArmoured ? buildArmour(leaf, strokes) : []),
     ...buildLeafSymbol(leaf, getDoorMotion(record), strokes),
   ];

@@ -10,7 +10,7 @@ import {
   createRectangle,
 } from "./primitives";
 
-const TYPICAL_WALL_RATIO = 0.15;
+const TYPICAL_WALL_RATIO = 0.2;
 
 function buildSwing({ hinge, leafLength, directionX, directionY, thickness }) {
   const clipBox = {
@@ -69,7 +69,7 @@ export function buildDoorPlan(record, bounds) {
   const leafLength = Math.min(bounds.width, bounds.height) * 0.5;
   const isMeasured = record.widthMm && typeof record.wallThicknessMm === "number";
   const wallRatio = isMeasured ? record.wallThicknessMm / record.widthMm : TYPICAL_WALL_RATIO;
-  const wallThickness = leafLength * clamp(wallRatio, 0.15, 0.45);
+  const wallThickness = leafLength * clamp(wallRatio, 0.2, 0.45);
   const viewerRadius = clamp(leafLength * 0.09, 2.5, 5);
 
   const contentHeight = leafLength + wallThickness + viewerRadius * 4;

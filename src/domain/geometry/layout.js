@@ -2,6 +2,7 @@ import { clamp, getCentre } from "./primitives";
 
 // A side is never drawn shorter than this share of the bounds, so that 100 × 6000 mm stays legible.
 const MIN_SIDE_RATIO = 0.2;
+const MAX_THUMBNAIL_HEIGHT = 64;
 const SIDE_DIMENSION_OFFSET = 34;
 const BOTTOM_DIMENSION_OFFSET = 21;
 
@@ -13,17 +14,18 @@ export const BOTTOM_MARGIN = 37;
 export function fitBox(widthMm, heightMm, bounds) {
   const scale = Math.min(bounds.width / widthMm, bounds.height / heightMm);
   const minSide = Math.min(bounds.width, bounds.height) * MIN_SIDE_RATIO;
-  const width = Math.max(widthMm * scale, minSide);
-  const height = Math.max(heightMm * scale, minSide);
+  // Whole points keep thin frame lines equally thick on all sides.
+  const width = Math.round(Math.max(widthMm * scale, minSide));
+  const height = Math.round(Math.max(heightMm * scale, minSide));
   const centre = getCentre(bounds);
-  return { x: centre.x - width / 2, y: centre.y - height / 2, width, height };
+  return { x: Math.round(centre.x - width / 2), y: Math.round(centre.y - height / 2), width, height };
 }
 
 /** Returns the line and frame thicknesses that suit a drawing in `box`, from thumbnail to full size. */
 export function getStrokes(box, bounds) {
-  const line = bounds.height > 80 ? 2 : 1.25;
-  const frame = clamp(Math.min(box.width, box.height) * 0.07, line + 1.5, 8);
-  return { line, frame, hairline: line > 1.5 ? 1 : 0.75 };
+  if (bounds.height <= MAX_THUMBNAIL_HEIGHT) return { line: 1, frame: 3, hairline: 1, symbol: 0.75 };
+  const frame = Math.round(clamp(Math.min(box.width, box.height) * 0.07, 4, 8));
+  return { line: 2, frame, hairline: 1, symbol: 1 };
 }
 
 /** Returns the bounds of an elevation that has a plan to its right, and the bounds of that plan. */

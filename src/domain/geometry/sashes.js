@@ -38,7 +38,7 @@ function getEdge({ left, right, bottom, getTopY }, side) {
 /** The opening triangle: its base is on the hinges and its apex points at the handle. */
 export function buildOpeningTriangle(sash, hingeSide, strokes) {
   const { from, to } = getEdge(sash, hingeSide);
-  return createPolyline([from, getEdge(sash, OPPOSITE_SIDES[hingeSide]).middle, to], "symbol", strokes.hairline);
+  return createPolyline([from, getEdge(sash, OPPOSITE_SIDES[hingeSide]).middle, to], "symbol", strokes.symbol);
 }
 
 function buildHandle(sash, hingeSide, strokes) {

@@ -69,7 +69,7 @@ function listCaptionPhrases(record) {
     hingeSide && !isSliding
       ? `hinges ${hingeSide}, opens ${opensAway ? "away" : "towards you"}`
       : lowerFirstLetter(formatChoice(OPENING_FIELD, record));
-  return [`from outside the room: ${opening}`];
+  return [`from outside the room:\n${opening}`];
 }
 
 function defineDoorKind({ isArmoured = false, securityFields = [], ...identity }) {

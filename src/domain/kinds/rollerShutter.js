@@ -17,7 +17,11 @@ const MOUNTING_FIELD = defineChoiceField("mounting", "Mounting", {
 });
 const GUIDE_FIELDS = [
   defineDepthField("guideDepthMm", "Guide depth", { isOptional: true, summaryLabel: "guide depth" }),
-  defineDepthField("guideThicknessMm", "Guide thickness", { isOptional: true, summaryLabel: "guide thickness" }),
+  defineDepthField("guideThicknessMm", "Guide thickness", {
+    isOptional: true,
+    shortLabel: "Thickness",
+    summaryLabel: "guide thickness",
+  }),
 ];
 const INTERNAL_REBATE_FIELD = defineDepthField("internalRebateMm", "Internal rebate", {
   isOptional: true,
@@ -30,7 +34,12 @@ const REFERENCE_FIELD = defineTextField("reference", "Reference", { defaultsToCu
 const RECESSED_GUIDE_FIELDS = new Map(
   GUIDE_FIELDS.map((field) => [
     field,
-    { ...field, isOptional: false, requiredMessage: `Recessed mounting needs the ${field.label.toLowerCase()}` },
+    {
+      ...field,
+      isOptional: false,
+      shortLabel: null,
+      requiredMessage: `Recessed mounting needs the ${field.label.toLowerCase()}`,
+    },
   ]),
 );
 
@@ -38,8 +47,8 @@ function resolveGuideField(field, { mounting }) {
   return mounting === "recessed" ? (RECESSED_GUIDE_FIELDS.get(field) ?? field) : field;
 }
 
-function listChoiceLabels(record) {
-  return [MOUNTING_FIELD, OPERATION_FIELD].map((field) => formatChoice(field, record));
+function listCaptionPhrases(record) {
+  return ["from inside", record.mounting && lowerFirstLetter(formatChoice(MOUNTING_FIELD, record))];
 }
 
 export const ROLLER_SHUTTER = defineKind({
@@ -53,6 +62,6 @@ export const ROLLER_SHUTTER = defineKind({
   resolveField: resolveGuideField,
   buildDrawing: buildShutterDrawing,
   buildElevation: buildShutterElevation,
-  listCaptionPhrases: (record) => ["from inside", ...listChoiceLabels(record).filter(Boolean).map(lowerFirstLetter)],
-  listSummaryPhrases: listChoiceLabels,
+  listCaptionPhrases,
+  listSummaryPhrases: (record) => [MOUNTING_FIELD, OPERATION_FIELD].map((field) => formatChoice(field, record)),
 });

@@ -1,15 +1,13 @@
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
-import { selectVisibleError } from "../../state/formStore";
 import { spacing } from "../../theme";
 import Banner from "../Banner";
-import ErrorMessage from "./ErrorMessage";
 import { useForm, useFormState } from "./formContext";
 
 // Typing 1200 passes through 120, so a hint that arises while typing waits for a pause.
 const HINT_DELAY_MS = 900;
 
-function Hint({ hint: { message, action } }) {
+function DelayedHint({ hint: { message, action } }) {
   const form = useForm();
   const focusedKey = useFormState((state) => state.focusedKey);
   const [typingKey, setTypingKey] = useState(focusedKey);
@@ -30,11 +28,9 @@ function Hint({ hint: { message, action } }) {
   );
 }
 
-export default function FieldMessages({ fieldKey }) {
-  const error = useFormState((state) => selectVisibleError(state, fieldKey));
+export default function FieldHint({ fieldKey }) {
   const hint = useFormState((state) => state.evaluation.hints?.find(({ key }) => key === fieldKey));
-  if (error) return <ErrorMessage message={error} />;
-  return hint ? <Hint key={hint.message} hint={hint} /> : null;
+  return hint ? <DelayedHint key={hint.message} hint={hint} /> : null;
 }
 
 const styles = StyleSheet.create({ hint: { marginTop: spacing.sm } });
