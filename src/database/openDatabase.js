@@ -13,8 +13,8 @@ export class UnsupportedSchemaError extends Error {
 
 export function openDatabase(database) {
   database.openSync();
-  // Both pragmas are per connection and off by default.
-  database.execSync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
+  // These pragmas are per connection. VACUUM needs temporary storage, and Android gives SQLite no directory for it.
+  database.execSync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY");
 
   const { user_version: storedVersion } = database.getFirstSync("PRAGMA user_version");
   if (storedVersion > MIGRATIONS.length) throw new UnsupportedSchemaError(storedVersion);

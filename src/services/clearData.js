@@ -1,9 +1,11 @@
+import { compactDatabase } from "../database/compactDatabase";
 import { deleteCustomerRows, listCustomers } from "../database/customers";
 import { enqueueFileDeletions, listOwnedFileNames, listPendingFileOperations } from "../database/fileOperations";
 import { runTransaction } from "../database/transaction";
 import { CONFIRMATION_WORD, isConfirmed } from "../domain/clearPlan";
 import { isSurveyFileName } from "../domain/fileNames";
-import { completeFileDeletions, yieldToEventLoop } from "./surveyFiles";
+import { tryOperation, yieldToEventLoop } from "./operations";
+import { completeFileDeletions } from "./surveyFiles";
 
 /** Returns everything that `buildClearPlan` selects from. */
 export function loadClearInventory({ database, fileStore }) {
@@ -29,7 +31,10 @@ export async function deleteCustomers(adapters, customerIds, additionalFileNames
     enqueueFileDeletions(database, uniqueFileNames);
     return uniqueFileNames;
   });
-  return { failedFileCount: await completeFileDeletions(adapters, fileNames) };
+  const failedFileCount = await completeFileDeletions(adapters, fileNames);
+  // Compacting needs free storage. Without it the deletion still stands, and the next one compacts.
+  tryOperation(() => compactDatabase(database));
+  return { failedFileCount };
 }
 
 export async function clearData(adapters, plan, confirmation) {

@@ -5,6 +5,7 @@ import { setLastExportAt } from "../database/settings";
 import { runTransaction } from "../database/transaction";
 import { buildSurveyMail } from "../domain/mail";
 import { formatSurveyText } from "../domain/surveyText";
+import { tryOperation } from "./operations";
 import { rewriteSurveyFile } from "./surveyFiles";
 import { loadSurvey } from "./surveys";
 
@@ -32,14 +33,10 @@ export async function composeMail({ mailComposer }, mail) {
 }
 
 function recordShare({ database }, customerId, timestamp) {
-  try {
-    runTransaction(database, () => {
-      markCustomerShared(database, customerId, timestamp);
-      setLastExportAt(database, timestamp);
-    });
-  } catch {
-    // The survey then still reads as not shared, which errs towards keeping it.
-  }
+  runTransaction(database, () => {
+    markCustomerShared(database, customerId, timestamp);
+    setLastExportAt(database, timestamp);
+  });
 }
 
 function shareSurveyFile(adapters, customerId, openTarget) {
@@ -48,7 +45,8 @@ function shareSurveyFile(adapters, customerId, openTarget) {
     const survey = loadSurvey(adapters, customerId);
     const sharedAt = Math.max(adapters.clock.now(), survey.customer.updatedAt);
     const outcome = await openTarget(survey, adapters.fileStore.getFileUri(survey.customer.fileName));
-    if (outcome === "opened") recordShare(adapters, customerId, sharedAt);
+    // If this write fails the survey still reads as not shared, which errs towards keeping it.
+    if (outcome === "opened") tryOperation(() => recordShare(adapters, customerId, sharedAt));
     return outcome;
   });
 }

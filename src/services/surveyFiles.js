@@ -8,22 +8,10 @@ import {
   listReplacedFileNames,
 } from "../database/fileOperations";
 import { formatSurveyFile } from "../domain/surveyText";
+import { tryOperation, yieldToEventLoop } from "./operations";
 import { loadSurvey } from "./surveys";
 
 const DELETION_BATCH_SIZE = 100;
-
-export function yieldToEventLoop() {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
-/** Returns the result of `operation`, or `failureResult` if it throws. */
-function tryOperation(operation, failureResult) {
-  try {
-    return operation();
-  } catch {
-    return failureResult;
-  }
-}
 
 /** Returns the names in `fileNames` that were deleted. */
 function deleteFiles(fileStore, fileNames) {
