@@ -5,8 +5,12 @@ import { addPosition, copyStoredState, createAdaptersWithCustomer, createOpenAda
 
 const user = userEvent.setup({ advanceTimers: (delayMs) => jest.advanceTimersByTime(delayMs) });
 
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+/** Runs `triggerEvents` with no render in between, then lets `durationMs` pass. */
+export function advanceTime(durationMs, triggerEvents = () => {}) {
+  return act(() => {
+    triggerEvents();
+    return jest.advanceTimersByTimeAsync(durationMs);
+  });
 }
 
 /** Renders the app on fake timers, by default as a fresh install, and returns its adapters. */
