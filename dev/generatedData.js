@@ -1,6 +1,11 @@
 import { KINDS } from "../src/domain/kinds";
 import { addCustomer, addPosition, backdateAdapters } from "./seeding";
 
+export const DATA_SIZES = {
+  usual: { customerCount: 200, surveyPositionCount: 50 },
+  large: { customerCount: 2000, surveyPositionCount: 500 },
+};
+
 const FAMILY_NAMES = [
   "Rossi",
   "Bianchi",

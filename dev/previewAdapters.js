@@ -1,13 +1,14 @@
 import { openStorage } from "../src/services/startup";
 import { createFakeAdapters } from "../test/fakes";
-import { seedGeneratedData } from "./generatedData";
+import { DATA_SIZES, seedGeneratedData } from "./generatedData";
 import { seedLongTextData, seedSampleData } from "./sampleData";
 
 const SEEDERS = {
   empty() {},
   sample: seedSampleData,
   long: seedLongTextData,
-  large: (adapters) => seedGeneratedData(adapters, { customerCount: 2000, surveyPositionCount: 500 }),
+  usual: (adapters) => seedGeneratedData(adapters, DATA_SIZES.usual),
+  large: (adapters) => seedGeneratedData(adapters, DATA_SIZES.large),
 };
 
 /** Stands in for the phone's mail composer and share sheet. Resolves when it is closed. */

@@ -52,7 +52,7 @@ async function waitForBundle(origin) {
   throw new Error(`Preview server at ${origin} did not answer within ${STARTUP_TIMEOUT_MS} ms`);
 }
 
-/** Resolves to `{ openPage, close }`. `openPage` resolves to a Playwright page and its console `problems`. */
+/** Resolves to `{ openPage, runModule, close }`. `openPage` resolves to a Playwright page and its console `problems`. */
 async function startPreview() {
   const port = await findFreePort();
   const origin = `http://localhost:${port}`;
@@ -85,7 +85,15 @@ async function startPreview() {
     server.kill();
   }
 
-  return { openPage, close };
+  /** Resolves to a blank page that has run the module `entryPath`, bundled for production. */
+  async function runModule(entryPath) {
+    const page = await browser.newPage();
+    await page.goto(`${origin}/status`);
+    await page.addScriptTag({ url: `${origin}/${entryPath}.bundle?platform=web&dev=false` });
+    return page;
+  }
+
+  return { openPage, runModule, close };
 }
 
 module.exports = { launchBrowser, startPreview, PHONE_VIEWPORT, PROJECT_DIRECTORY };
