@@ -19,19 +19,27 @@ const UPSERT_POSITION = `
 function buildStatements(kind) {
   const tableName = `${kind.id}_details`;
   const detailKeys = listKeys(kind.detailFields);
-  const aliasedColumns = [...COMMON_KEYS, ...detailKeys].map((key) => `${toColumnName(key)} AS ${key}`);
   return {
     detailKeys,
     replaceDetail: `REPLACE INTO ${tableName} (position_id, ${formatColumns(detailKeys)})
       VALUES (?, ${formatPlaceholders(detailKeys)})`,
-    select: `SELECT id, kind AS kindId, ${aliasedColumns.join(", ")}
-      FROM positions JOIN ${tableName} ON position_id = id
-      WHERE customer_id = ? AND kind = '${kind.id}'`,
+    columns: [...COMMON_KEYS, ...detailKeys].map((key) => ({ key, columnName: toColumnName(key) })),
+    // SQLite prepares `*` much faster than a list of aliases, and a save runs this once per kind.
+    select: `SELECT * FROM positions JOIN ${tableName} ON position_id = id WHERE customer_id = ? AND kind = ?`,
   };
 }
 
 const STATEMENTS_BY_KIND = Object.fromEntries(KINDS.map((kind) => [kind.id, buildStatements(kind)]));
 const NEWEST_FIRST = "ORDER BY created_at DESC, positions.rowid DESC";
+
+function selectPositions(database, { customerId, kindId }, clause, clauseParameters = []) {
+  const { select, columns } = STATEMENTS_BY_KIND[kindId];
+  return database.getAllSync(`${select} ${clause}`, [customerId, kindId, ...clauseParameters]).map((row) => {
+    const position = { id: row.id, kindId };
+    for (const { key, columnName } of columns) position[key] = row[columnName];
+    return position;
+  });
+}
 
 export function upsertPosition(database, { customerId, kindId, positionId }, record, timestamp) {
   const { detailKeys, replaceDetail } = STATEMENTS_BY_KIND[kindId];
@@ -46,19 +54,17 @@ export function deletePositionRow(database, positionId) {
 
 /** Returns the customer's positions, ordered by kind and then by position number. */
 export function listPositions(database, customerId) {
-  return KINDS.flatMap((kind) =>
-    database.getAllSync(`${STATEMENTS_BY_KIND[kind.id].select} ORDER BY position_no`, [customerId]),
-  );
+  return KINDS.flatMap(({ id }) => selectPositions(database, { customerId, kindId: id }, "ORDER BY position_no"));
 }
 
-export function getPosition(database, { customerId, kindId, positionId }) {
-  const position = database.getFirstSync(`${STATEMENTS_BY_KIND[kindId].select} AND id = ?`, [customerId, positionId]);
-  if (!position) throw new Error(`No ${kindId} position with id ${positionId}`);
+export function getPosition(database, sheet) {
+  const [position] = selectPositions(database, sheet, "AND id = ?", [sheet.positionId]);
+  if (!position) throw new Error(`No ${sheet.kindId} position with id ${sheet.positionId}`);
   return position;
 }
 
-export function findLatestPosition(database, { customerId, kindId }) {
-  return database.getFirstSync(`${STATEMENTS_BY_KIND[kindId].select} ${NEWEST_FIRST} LIMIT 1`, [customerId]);
+export function findLatestPosition(database, sheet) {
+  return selectPositions(database, sheet, `${NEWEST_FIRST} LIMIT 1`)[0] ?? null;
 }
 
 /** Returns the id, kind, number and location of the customer's positions, newest first. */
