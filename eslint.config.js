@@ -52,7 +52,7 @@ module.exports = defineConfig([
     rules: { "no-restricted-imports": ["error", ...DEVICE_MODULES] },
   },
   {
-    files: ["test/**", "scripts/**", "*.config.js"],
+    files: ["test/**", "scripts/**", "plugins/**", "*.config.js"],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ]);
