@@ -16,6 +16,10 @@
         display: flex;
         overflow: hidden;
       }
+      input:focus,
+      [tabindex]:not(button, [role]):focus {
+        outline: none;
+      }
       #system-sheet {
         width: min(520px, 80vw);
         border: 0;

@@ -61,6 +61,7 @@ const GENERAL_SCENES = [
   { name: "clear-customer-long", query: "data=long", run: chainSteps(chooseOneCustomer, press(/Wohnungseigent/)) },
   { name: "clear-older", run: chainSteps(chooseOlder("180"), blur) },
   { name: "clear-invalid-days", run: chooseOlder("1.5") },
+  { name: "clear-days-keyboard", run: chainSteps(chooseOlder("180"), openKeyboard, wait(400)) },
   { name: "clear-no-match", run: chooseOlder("3650") },
   {
     name: "clear-everything-lowercase",

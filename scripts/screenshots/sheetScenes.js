@@ -55,6 +55,7 @@ const SHEET_SCENES = [
     run: chainSteps(copyWindow, choose("Glass type", "Other"), wait(300), scrollTo(/^Window$/)),
   },
   { name: "wood-long", query: "data=long", run: chainSteps(openLongSurvey, press(/Pos 9992/)) },
+  { name: "wood-restored", run: chainSteps(press(/Casa Aurora/), press("Continue")) },
   { name: "wood-location-chips", run: chainSteps(openWindowSheet, focus("Location")) },
   { name: "wood-picker", run: chainSteps(copyWindow, openPicker("Opening")) },
   { name: "wood-calendar", run: chainSteps(openWindowSheet, press(/^Date,/)) },

@@ -47,8 +47,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.input,
-    outlineWidth: 0,
-    outlineStyle: "solid",
+
     color: colors.text,
     fontFamily: fonts.medium,
     fontSize: 16,

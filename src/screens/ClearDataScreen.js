@@ -2,7 +2,6 @@ import { useCallback, useMemo, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import ClearList from "../components/clear/ClearList";
 import ConfirmationBar from "../components/clear/ConfirmationBar";
-import ScopeChoices from "../components/clear/ScopeChoices";
 import { useClearOperation } from "../components/clear/useClearOperation";
 import { useCustomerSearch } from "../components/customers/useCustomerSearch";
 import EmptyState from "../components/EmptyState";
@@ -31,7 +30,7 @@ export default function ClearDataScreen({ navigation }) {
   const [confirmation, setConfirmation] = useState("");
   const search = useCustomerSearch(inventory.customers);
   const { isDeleting, runClear } = useClearOperation();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [pinnedSection, setPinnedSection] = useState(null);
 
   const { scopeType, customer, daysText } = selection;
   const cutoff = useMemo(() => parseCutoff(daysText, openedAt), [daysText, openedAt]);
@@ -43,6 +42,8 @@ export default function ClearDataScreen({ navigation }) {
   const changeSelection = useCallback((changes) => {
     setSelection((current) => ({ ...current, ...changes }));
     setConfirmation("");
+    // Another scope or customer can unmount the focused input, which then reports no blur.
+    if (!("daysText" in changes)) setPinnedSection(null);
   }, []);
   const selectCustomer = useCallback(
     (selectedCustomer) => {
@@ -51,6 +52,8 @@ export default function ClearDataScreen({ navigation }) {
     },
     [changeSelection],
   );
+
+  const pinWhileFocused = (section) => (isFocused) => setPinnedSection(isFocused ? section : null);
 
   const header = <Header title="Clear data" />;
   if (inventory.customers.length === 0 && inventory.surveyFileNames.length === 0) {
@@ -75,7 +78,7 @@ export default function ClearDataScreen({ navigation }) {
       isDeleting={isDeleting}
       onChangeConfirmation={setConfirmation}
       onDelete={() => runClear(plan, confirmation)}
-      onFocusChange={setIsConfirming}
+      onFocusChange={pinWhileFocused("summary")}
     />
   );
   const isChoosingCustomer = scopeType === "customer" && customer === null;
@@ -84,16 +87,15 @@ export default function ClearDataScreen({ navigation }) {
     <Screen accent={accents.error} header={header} footer={!isChoosingCustomer && confirmationBar}>
       <View style={[styles.content, isDeleting && styles.lockedContent]}>
         <ClearList
-          isSummaryPinned={isConfirming}
-          choices={
-            <ScopeChoices
-              selection={selection}
-              cutoff={cutoff}
-              customerCount={inventory.customers.length}
-              search={search}
-              onChange={changeSelection}
-            />
-          }
+          pinnedSection={pinnedSection}
+          choiceProps={{
+            selection,
+            cutoff,
+            search,
+            customerCount: inventory.customers.length,
+            onChange: changeSelection,
+            onDaysFocusChange: pinWhileFocused("days"),
+          }}
           candidates={isChoosingCustomer ? search.matches : null}
           plan={plan}
           onSelectCustomer={selectCustomer}

@@ -6,6 +6,7 @@ import UnsavedChangesGuard from "../components/form/UnsavedChangesGuard";
 import Screen from "../components/Screen";
 import DrawingCard from "../components/sheet/DrawingCard";
 import HeadingFields from "../components/sheet/HeadingFields";
+import RestoredDraftBanner from "../components/sheet/RestoredDraftBanner";
 import SegmentedField from "../components/sheet/SegmentedField";
 import SheetActions from "../components/sheet/SheetActions";
 import SheetHeader from "../components/sheet/SheetHeader";
@@ -47,6 +48,7 @@ export default function PositionSheetScreen({ navigation, route }) {
         footer={<SheetActions kind={kind} {...actions} />}
       >
         <FormScrollView>
+          <RestoredDraftBanner />
           <HeadingFields kind={kind} />
           {kind.segmentedFields.map((field) => (
             <SegmentedField key={field.key} kind={kind} field={field} />

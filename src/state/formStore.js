@@ -26,6 +26,8 @@ export function createFormStore({ values, savedValues = values, context = null, 
       focusedKey: null,
 
       changeValues: (changes) => update({ values: { ...get().values, ...changes } }),
+      changeDefaults: (changes) =>
+        update({ values: { ...get().values, ...changes }, savedValues: { ...get().savedValues, ...changes } }),
       setContext: (newContext) => update({ context: newContext }),
       markSaved: (newValues = get().values) => update({ values: newValues, savedValues: newValues, revealedKeys: [] }),
       revealAllErrors: () => set({ revealedKeys: Object.keys(get().evaluation.errors) }),

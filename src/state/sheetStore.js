@@ -16,13 +16,10 @@ export function createSheetStore(kind, { context, savedValues, draftValues }) {
 
 /** Replaces the sheet's context. A position number that the user has not changed follows the customer's highest. */
 export function refreshSheetContext(store, sheet, context) {
-  const { values, savedValues, setContext, changeValues } = store.getState();
+  const { values, savedValues, setContext, changeDefaults } = store.getState();
   setContext(context);
 
   const positionNo = String(context.nextPositionNo);
   const isNumberAutomatic = !sheet.positionId && values.positionNo === savedValues?.positionNo;
-  if (isNumberAutomatic && values.positionNo !== positionNo) {
-    store.setState({ savedValues: { ...savedValues, positionNo } });
-    changeValues({ positionNo });
-  }
+  if (isNumberAutomatic) changeDefaults({ positionNo });
 }

@@ -39,6 +39,12 @@ describe("a width typed half a second before a kill", () => {
     expect(getInput("Width")).toHaveDisplayValue("1234");
   });
 
+  test("is marked as not saved once restored", async () => {
+    await continueDraft();
+
+    expect(screen.getByText(/^Restored as you left it/)).toBeVisible();
+  });
+
   test("is restored by the tile as well", async () => {
     await pressButton(/Test Rossi/);
 

@@ -7,6 +7,7 @@ import ContentList from "../ContentList";
 import SectionTitle from "../SectionTitle";
 import ClearCounts from "./ClearCounts";
 import ClearCustomerRow from "./ClearCustomerRow";
+import ScopeChoices from "./ScopeChoices";
 
 function formatWarning({ unsharedCount }) {
   if (unsharedCount === 0) return "This cannot be undone.";
@@ -19,23 +20,28 @@ function NoMatches({ message }) {
 }
 
 /**
- * The scope `choices`, then the `candidates` to choose a customer from, or the `plan`, or neither.
- * While `isSummaryPinned`, the plan is scrolled into the room that the keyboard leaves.
+ * The scope choices, then the `candidates` to choose a customer from, or the `plan`, or neither.
+ * `pinnedSection`, "days", "summary" or null, is scrolled into the room that the keyboard leaves.
  */
-export default function ClearList({ choices, candidates, plan, isSummaryPinned, onSelectCustomer }) {
+export default function ClearList({ choiceProps, candidates, plan, pinnedSection, onSelectCustomer }) {
   const listRef = useRef(null);
-  const choicesHeightRef = useRef(0);
-  const revealSummary = useCallback(() => {
-    if (isSummaryPinned) listRef.current.scrollToOffset({ offset: choicesHeightRef.current });
-  }, [isSummaryPinned]);
-  useEffect(revealSummary, [revealSummary]);
+  const sectionOffsetsRef = useRef({ days: 0, summary: 0 });
+  const revealPinnedSection = useCallback(() => {
+    if (pinnedSection) listRef.current.scrollToOffset({ offset: sectionOffsetsRef.current[pinnedSection] });
+  }, [pinnedSection]);
+  useEffect(revealPinnedSection, [revealPinnedSection]);
 
   const customers = candidates ?? plan?.customers ?? [];
   const hasSummary = plan !== null && !plan.isEmpty;
 
   const header = (
     <>
-      <View onLayout={({ nativeEvent }) => (choicesHeightRef.current = nativeEvent.layout.height)}>{choices}</View>
+      <View onLayout={({ nativeEvent }) => (sectionOffsetsRef.current.summary = nativeEvent.layout.height)}>
+        <ScopeChoices
+          {...choiceProps}
+          onOlderCardLayout={({ nativeEvent }) => (sectionOffsetsRef.current.days = nativeEvent.layout.y)}
+        />
+      </View>
       {candidates && <SectionTitle>Choose a customer</SectionTitle>}
       {candidates?.length === 0 && <NoMatches message="No customer matches." />}
       {plan && <SectionTitle>Will be removed</SectionTitle>}
@@ -49,7 +55,7 @@ export default function ClearList({ choices, candidates, plan, isSummaryPinned, 
     <ContentList
       ref={listRef}
       data={customers}
-      onLayout={revealSummary}
+      onLayout={revealPinnedSection}
       ListHeaderComponent={header}
       renderItem={({ item, index }) => (
         <ClearCustomerRow

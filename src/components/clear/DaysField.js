@@ -10,7 +10,7 @@ import { NUMBER_INPUT_PROPS } from "../form/TextField";
 import { useLayout } from "../useLayout";
 
 /** `cutoff` is the result of `parseCutoff`. */
-export default function DaysField({ daysText, cutoff, onChangeText }) {
+export default function DaysField({ daysText, cutoff, onChangeText, onFocusChange }) {
   const { isLargeText } = useLayout();
   const [isTouched, setIsTouched] = useState(false);
   const error = (isTouched || daysText !== "") && cutoff.error;
@@ -18,6 +18,11 @@ export default function DaysField({ daysText, cutoff, onChangeText }) {
   function handleChangeText(text) {
     setIsTouched(true);
     onChangeText(text);
+  }
+
+  function handleBlur() {
+    setIsTouched(true);
+    onFocusChange(false);
   }
 
   return (
@@ -32,7 +37,8 @@ export default function DaysField({ daysText, cutoff, onChangeText }) {
             value={daysText}
             hasError={Boolean(error)}
             onChangeText={handleChangeText}
-            onBlur={() => setIsTouched(true)}
+            onFocus={() => onFocusChange(true)}
+            onBlur={handleBlur}
           />
         </View>
         <View style={styles.cutoff}>

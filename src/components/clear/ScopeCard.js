@@ -7,10 +7,10 @@ import Icon from "../Icon";
 import Touchable from "../Touchable";
 
 /** A choice card. Its `children` show while it is selected. */
-export default function ScopeCard({ title, subtitle, isSelected, onSelect, children }) {
+export default function ScopeCard({ title, subtitle, isSelected, onSelect, onLayout, children }) {
   const accent = useAccent();
   return (
-    <Card style={[styles.card, isSelected && { borderColor: accent.color }]}>
+    <Card onLayout={onLayout} style={[styles.card, isSelected && { borderColor: accent.color }]}>
       <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={styles.choice}>
         <Icon
           name={isSelected ? "radiobox-marked" : "radiobox-blank"}

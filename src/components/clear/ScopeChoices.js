@@ -12,7 +12,15 @@ function describeEverything(customerCount) {
 }
 
 /** `selection` is `{ scopeType, customer, daysText }`; `search` is the result of `useCustomerSearch`. */
-export default function ScopeChoices({ selection, cutoff, customerCount, search, onChange }) {
+export default function ScopeChoices({
+  selection,
+  cutoff,
+  customerCount,
+  search,
+  onChange,
+  onDaysFocusChange,
+  onOlderCardLayout,
+}) {
   const getCardProps = (scopeType) => ({
     isSelected: selection.scopeType === scopeType,
     onSelect: () => onChange({ scopeType }),
@@ -34,10 +42,16 @@ export default function ScopeChoices({ selection, cutoff, customerCount, search,
       {/* While a customer is being chosen, the matches follow the search field directly. */}
       {(selection.scopeType !== "customer" || search.query === "" || selection.customer) && (
         <>
-          <ScopeCard title="Older than…" subtitle="Surveys you have not changed for a while" {...getCardProps("older")}>
+          <ScopeCard
+            title="Older than…"
+            subtitle="Surveys you have not changed for a while"
+            onLayout={onOlderCardLayout}
+            {...getCardProps("older")}
+          >
             <DaysField
               daysText={selection.daysText}
               cutoff={cutoff}
+              onFocusChange={onDaysFocusChange}
               onChangeText={(daysText) => onChange({ daysText })}
             />
           </ScopeCard>

@@ -1,7 +1,9 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
 import { useLayout } from "../useLayout";
 import DateField from "./DateField";
+import FieldCell from "./FieldCell";
 import { useForm } from "./formContext";
 import PickerField from "./PickerField";
 import RowMessages from "./RowMessages";
@@ -31,20 +33,21 @@ function packRows(fields, getRatio) {
 export default function FieldGrid({ fields, trailingContent }) {
   const form = useForm();
   const { isSingleColumn } = useLayout();
+  const [initialKeys] = useState(() => fields.map(({ key }) => key));
   const getRatio = (field) => (isSingleColumn ? 1 : (field.widthRatio ?? 1));
   const getCellStyle = (ratio) => [styles.cell, { width: `${ratio * 100}%` }];
 
   function renderCell(field) {
     const Control = CONTROLS_BY_TYPE[field.type] ?? TextField;
     return (
-      <View
+      <FieldCell
         key={field.key}
         ref={(node) => form.registerNode(field.key, "cell", node)}
-        collapsable={false}
+        isRevealed={!initialKeys.includes(field.key)}
         style={getCellStyle(getRatio(field))}
       >
         <Control field={field} />
-      </View>
+      </FieldCell>
     );
   }
 

@@ -34,7 +34,7 @@ export default function Input({
         multiline={multiline}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         activeOutlineColor={accent.color}
-        selectionColor={accent.color}
+
         placeholderTextColor={colors.secondaryText}
         outlineStyle={styles.outline}
         style={[sizeStyle, { fontSize: isProminent ? typography.measurement.fontSize : typography.value.fontSize }]}
