@@ -23,8 +23,9 @@ function getFontScaleLimit(element) {
 
 /** Scales text as the phone's text size setting does. */
 export function simulateFontScale(fontScale) {
-  const getDimensions = Dimensions.get;
-  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
+  const setFontScale = () => Object.assign(Dimensions.get("window"), { fontScale });
+  setFontScale();
+  Dimensions.addEventListener("change", setFontScale);
 
   const scaledElements = new WeakSet();
   function scaleNewText() {

@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
   stackedBanner: { flexDirection: "column", alignItems: "stretch" },
   message: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.md },
   inlineMessage: { flex: 1 },
-  text: { flex: 1 },
+  text: { flex: 1, marginRight: spacing.xs },
 });

@@ -9,6 +9,7 @@ export function useLayout() {
   const { width, height, fontScale } = useWindowDimensions();
   const columnWidth = Math.min(width, sizes.maxContentWidth);
   return {
+    windowWidth: width,
     windowHeight: height,
     fontScale,
     contentWidth: columnWidth - 2 * spacing.lg,

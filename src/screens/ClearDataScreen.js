@@ -49,6 +49,7 @@ export default function ClearDataScreen({ navigation }) {
     (selectedCustomer) => {
       Keyboard.dismiss();
       changeSelection({ customer: selectedCustomer });
+      setPinnedSection("summary");
     },
     [changeSelection],
   );

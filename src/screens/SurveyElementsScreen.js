@@ -26,10 +26,14 @@ export default function SurveyElementsScreen({ navigation, route }) {
       <ScrollContent>
         <View style={styles.customer}>
           <View style={styles.identity}>
-            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+            <AppText role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.5}>
               {customer.name}
             </AppText>
-            {customer.address && <AppText variant="secondary">{customer.address}</AppText>}
+            {customer.address && (
+              <AppText variant="secondary" numberOfLines={3}>
+                {customer.address}
+              </AppText>
+            )}
           </View>
           <IconButton
             icon="pencil-outline"

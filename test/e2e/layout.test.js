@@ -78,6 +78,14 @@ test("every choice of the last picker can be reached with the keyboard up", asyn
   }
 });
 
+test("on a tablet, a picker at the bottom of the screen opens at full height", async (testContext) => {
+  const app = await openWindowSheet(testContext, { viewport: { width: 1180, height: 820 } });
+
+  await app.openPicker("Opening");
+
+  assert.ok(await isFullyInView(app.findByRole("radio", "Sliding")));
+});
+
 test("tapping a pill focuses its field", async (testContext) => {
   const app = await openWindowSheet(testContext);
 

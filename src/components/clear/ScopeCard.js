@@ -5,10 +5,13 @@ import AppText from "../AppText";
 import Card from "../Card";
 import Icon from "../Icon";
 import Touchable from "../Touchable";
+import { useLayout } from "../useLayout";
 
 /** A choice card. Its `children` show while it is selected. */
 export default function ScopeCard({ title, subtitle, isSelected, onSelect, onLayout, children }) {
   const accent = useAccent();
+  const { isLargeText } = useLayout();
+  const showsDetails = isSelected && Boolean(children);
   return (
     <Card onLayout={onLayout} style={[styles.card, isSelected && { borderColor: accent.color }]}>
       <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={styles.choice}>
@@ -19,10 +22,10 @@ export default function ScopeCard({ title, subtitle, isSelected, onSelect, onLay
         />
         <View style={styles.text}>
           <AppText variant="rowTitle">{title}</AppText>
-          <AppText variant="caption">{subtitle}</AppText>
+          {!(isLargeText && showsDetails) && <AppText variant="caption">{subtitle}</AppText>}
         </View>
       </Touchable>
-      {isSelected && children && <View style={styles.details}>{children}</View>}
+      {showsDetails && <View style={styles.details}>{children}</View>}
     </Card>
   );
 }

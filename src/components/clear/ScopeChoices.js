@@ -65,5 +65,5 @@ export default function ScopeChoices({
 const styles = StyleSheet.create({
   choices: { gap: spacing.md, marginBottom: spacing.lg },
   chosenCustomer: { flexDirection: "row", alignItems: "center", marginVertical: -spacing.sm, paddingLeft: 38 },
-  chosenName: { flex: 1, paddingVertical: spacing.sm },
+  chosenName: { flex: 1, marginVertical: spacing.sm },
 });

@@ -1,9 +1,10 @@
 import { memo, useEffect, useMemo, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { OTHER } from "../../domain/fields";
 import { selectVisibleError } from "../../state/formStore";
-import { colors, radii, spacing, typography } from "../../theme";
+import { colors, radii, sizes, spacing, typography } from "../../theme";
 import { useAccent } from "../accent";
 import Icon from "../Icon";
 import Touchable from "../Touchable";
@@ -22,11 +23,26 @@ function buildItems(field) {
   return field.isOptional ? [{ ...NO_CHOICE }, ...items] : items;
 }
 
+// The list is docked at the bottom of the window. Its anchored position is offset on edge-to-edge Android and can be
+// one row high, and mode="modal" is ignored on whatever the library takes for a tablet, low-density phones included.
+function useListFrame() {
+  const { contentWidth, windowWidth, windowHeight } = useLayout();
+  const insets = useSafeAreaInsets();
+  const width = Math.min(contentWidth, MAX_LIST_WIDTH);
+  const bottom = insets.bottom + spacing.lg;
+  return {
+    width,
+    bottom,
+    left: (windowWidth - width) / 2,
+    maxHeight: windowHeight - bottom - insets.top - sizes.touchTarget,
+  };
+}
+
 function PickerField({ field }) {
   const { key } = field;
   const form = useForm();
   const accent = useAccent();
-  const { contentWidth, windowHeight } = useLayout();
+  const listFrame = useListFrame();
   const value = useFormState((state) => state.values[key]);
   const hasError = useFormState((state) => Boolean(selectVisibleError(state, key)));
   const items = useMemo(() => buildItems(field), [field]);
@@ -56,7 +72,7 @@ function PickerField({ field }) {
       >
         <Dropdown
           ref={dropdownRef}
-          mode="modal"
+          mode="auto"
           autoScroll={false}
           inverted={false}
           data={items}
@@ -64,7 +80,7 @@ function PickerField({ field }) {
           valueField="value"
           value={value}
           placeholder="Choose"
-          maxHeight={windowHeight * 0.85}
+
           onFocus={Keyboard.dismiss}
           onChange={(item) => selectValue(item.value)}
           renderItem={(item) => <PickerOption field={field} item={item} isSelected={item.value === value} />}
@@ -84,10 +100,7 @@ function PickerField({ field }) {
           backgroundColor={colors.backdrop}
           placeholderStyle={[styles.text, styles.placeholder]}
           selectedTextStyle={[styles.text, value === "" && styles.placeholder]}
-          containerStyle={[
-            styles.list,
-            { width: Math.min(contentWidth, MAX_LIST_WIDTH), maxHeight: windowHeight * 0.85 },
-          ]}
+          containerStyle={[styles.list, listFrame]}
         />
       </Touchable>
     </>
@@ -101,8 +114,7 @@ const styles = StyleSheet.create({
   placeholder: { ...typography.body, color: colors.secondaryText },
   symbol: { marginRight: spacing.md },
   list: {
-    left: 0,
-    alignSelf: "center",
+    position: "absolute",
     overflow: "hidden",
     paddingBottom: spacing.md,
     borderWidth: 0,
