@@ -1,20 +1,20 @@
 const {
-  blur,
+  blurInput,
   chainSteps,
-  choose,
+  chooseOption,
   failDatabase,
   failFiles,
-  fill,
-  focus,
+  fillInputs,
+  focusInput,
   openKeyboard,
   openLongSurvey,
   openPicker,
   openRossi,
   openSurvey,
-  press,
+  pressButton,
   scrollTo,
-  select,
-  wait,
+  selectRadio,
+  waitForDelay,
 } = require("./steps");
 
 const KINDS = [
@@ -25,20 +25,20 @@ const KINDS = [
   { name: "shutter", tile: /^Roller shutter/, row: /Pos 8/ },
 ];
 
-const openSheet = (tile) => chainSteps(openRossi, press(tile));
-const copyLatest = (tile) => chainSteps(openSheet(tile), press(/^Same as Pos/));
+const openSheet = (tile) => chainSteps(openRossi, pressButton(tile));
+const copyLatest = (tile) => chainSteps(openSheet(tile), pressButton(/^Same as Pos/));
 const openWindowSheet = openSheet(/^Wooden window/);
 const copyWindow = copyLatest(/^Wooden window/);
 const copyDoor = copyLatest(/^Interior door/);
-const showDrawing = chainSteps(blur, scrollTo(/^Position$/));
-const insert = press("Insert position");
+const showDrawing = chainSteps(blurInput, scrollTo(/^Position$/));
+const insertPosition = pressButton("Insert position");
 
 function drawShape(shape, [width, height, secondHeight]) {
   return chainSteps(
     copyWindow,
-    select(shape),
-    wait(300),
-    fill({ Width: width, Height: height, "Second height": secondHeight }),
+    selectRadio(shape),
+    waitForDelay(300),
+    fillInputs({ Width: width, Height: height, "Second height": secondHeight }),
     showDrawing,
   );
 }
@@ -47,26 +47,29 @@ const SHEET_SCENES = [
   ...KINDS.flatMap(({ name, tile, row }) => [
     { name: `${name}-empty`, run: openSheet(tile) },
     { name: `${name}-filled`, run: copyLatest(tile) },
-    { name: `${name}-errors`, run: chainSteps(openSheet(tile), insert) },
-    { name: `${name}-edit`, run: chainSteps(openSurvey, press(row)) },
+    { name: `${name}-errors`, run: chainSteps(openSheet(tile), insertPosition) },
+    { name: `${name}-edit`, run: chainSteps(openSurvey, pressButton(row)) },
   ]),
   {
     name: "wood-lower-half",
-    run: chainSteps(copyWindow, choose("Glass type", "Other"), wait(300), scrollTo(/^Window$/)),
+    run: chainSteps(copyWindow, chooseOption("Glass type", "Other"), waitForDelay(300), scrollTo(/^Window$/)),
   },
-  { name: "wood-long", query: "data=long", run: chainSteps(openLongSurvey, press(/Pos 9992/)) },
-  { name: "wood-restored", run: chainSteps(press(/Casa Aurora/), press("Continue")) },
-  { name: "wood-location-chips", run: chainSteps(openWindowSheet, focus("Location")) },
+  { name: "wood-long", query: "data=long", run: chainSteps(openLongSurvey, pressButton(/Pos 9992/)) },
+  { name: "wood-restored", run: chainSteps(pressButton(/Casa Aurora/), pressButton("Continue")) },
+  { name: "wood-location-chips", run: chainSteps(openWindowSheet, focusInput("Location")) },
   { name: "wood-picker", run: chainSteps(copyWindow, openPicker("Opening")) },
-  { name: "wood-calendar", run: chainSteps(openWindowSheet, press(/^Date,/)) },
-  { name: "wood-hint", run: chainSteps(copyWindow, fill({ Width: "120" }), wait(1200)) },
-  { name: "wood-keyboard-error", run: chainSteps(copyWindow, select("Trapezoid"), openKeyboard, insert, wait(400)) },
-  { name: "wood-inserted", run: chainSteps(copyWindow, insert) },
-  { name: "wood-inserted-keyboard", run: chainSteps(copyWindow, openKeyboard, insert, wait(400)) },
-  { name: "wood-file-failed", run: chainSteps(copyWindow, failFiles, insert) },
-  { name: "wood-database-failed", run: chainSteps(copyWindow, wait(500), failDatabase, insert) },
-  { name: "wood-discard", run: chainSteps(copyWindow, press("Done")) },
-  { name: "wood-delete", run: chainSteps(openSurvey, press(/Pos 4/), press("Delete")) },
+  { name: "wood-calendar", run: chainSteps(openWindowSheet, pressButton(/^Date,/)) },
+  { name: "wood-hint", run: chainSteps(copyWindow, fillInputs({ Width: "120" }), waitForDelay(1200)) },
+  {
+    name: "wood-keyboard-error",
+    run: chainSteps(copyWindow, selectRadio("Trapezoid"), openKeyboard, insertPosition, waitForDelay(400)),
+  },
+  { name: "wood-inserted", run: chainSteps(copyWindow, insertPosition) },
+  { name: "wood-inserted-keyboard", run: chainSteps(copyWindow, openKeyboard, insertPosition, waitForDelay(400)) },
+  { name: "wood-file-failed", run: chainSteps(copyWindow, failFiles, insertPosition) },
+  { name: "wood-database-failed", run: chainSteps(copyWindow, waitForDelay(500), failDatabase, insertPosition) },
+  { name: "wood-discard", run: chainSteps(copyWindow, pressButton("Done")) },
+  { name: "wood-delete", run: chainSteps(openSurvey, pressButton(/Pos 4/), pressButton("Delete")) },
   { name: "shape-trapezoid", run: drawShape("Trapezoid", ["1400", "820", "1450"]) },
   { name: "shape-semicircle", run: drawShape("Arch", ["1000", "2000", "1500"]) },
   { name: "shape-ellipse", run: drawShape("Arch", ["1200", "1500", "300"]) },
@@ -76,18 +79,21 @@ const SHEET_SCENES = [
   { name: "door-picker", run: chainSteps(copyDoor, openPicker("Opening")) },
   ...["Left, push", "Right, push", "Left, pull", "Right, pull"].map((opening) => ({
     name: `door-${opening.toLowerCase().replace(", ", "-")}`,
-    run: chainSteps(copyDoor, choose("Opening", opening), showDrawing),
+    run: chainSteps(copyDoor, chooseOption("Opening", opening), showDrawing),
   })),
   ...["Sliding in-wall", "Sliding external", "Folding", "Glass"].map((doorType) => ({
     name: `door-${doorType.toLowerCase().replace(" ", "-")}`,
-    run: chainSteps(copyDoor, choose("Door type", doorType), showDrawing),
+    run: chainSteps(copyDoor, chooseOption("Door type", doorType), showDrawing),
   })),
-  { name: "door-swap-hint", run: chainSteps(copyDoor, fill({ Width: "2100", Height: "800" }), blur) },
+  { name: "door-swap-hint", run: chainSteps(copyDoor, fillInputs({ Width: "2100", Height: "800" }), blurInput) },
   ...["In the opening", "Surface"].map((mounting) => ({
     name: `shutter-${mounting.toLowerCase().replaceAll(" ", "-")}`,
-    run: chainSteps(copyLatest(/^Roller shutter/), choose("Mounting", mounting), showDrawing),
+    run: chainSteps(copyLatest(/^Roller shutter/), chooseOption("Mounting", mounting), showDrawing),
   })),
-  { name: "shutter-guide-error", run: chainSteps(copyLatest(/^Roller shutter/), fill({ "Guide depth": "" }), insert) },
+  {
+    name: "shutter-guide-error",
+    run: chainSteps(copyLatest(/^Roller shutter/), fillInputs({ "Guide depth": "" }), insertPosition),
+  },
 ];
 
 module.exports = { SHEET_SCENES };

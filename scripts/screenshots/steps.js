@@ -6,18 +6,18 @@ const chainSteps =
     for (const step of steps) await step(actions);
   };
 
-const press = (name) => (actions) => actions.press(name);
-const select = (name) => (actions) => actions.select(name);
-const focus = (label) => (actions) => actions.focus(label);
-const fill = (textByLabel) => (actions) => actions.fill(textByLabel);
-const choose = (label, choice) => (actions) => actions.choose(label, choice);
+const pressButton = (name) => (actions) => actions.pressButton(name);
+const selectRadio = (name) => (actions) => actions.selectRadio(name);
+const focusInput = (label) => (actions) => actions.focusInput(label);
+const fillInputs = (textByLabel) => (actions) => actions.fillInputs(textByLabel);
+const chooseOption = (label, choice) => (actions) => actions.chooseOption(label, choice);
 const openPicker = (label) => (actions) => actions.openPicker(label);
-const blur = (actions) => actions.blur();
-const wait =
+const blurInput = (actions) => actions.blurInput();
+const waitForDelay =
   (delayMs) =>
   ({ page }) =>
     page.waitForTimeout(delayMs);
-const search =
+const searchCustomers =
   (query) =>
   ({ page }) =>
     page.getByRole("searchbox").last().fill(query);
@@ -52,26 +52,26 @@ const failDatabase = ({ page }) =>
     };
   });
 
-const openRossi = press(/Famiglia Rossi/);
-const openSurvey = chainSteps(openRossi, press(/^View survey/));
-const openLongSurvey = chainSteps(press(/Wohnungseigent/), press(/^View survey/));
+const openRossi = pressButton(/Famiglia Rossi/);
+const openSurvey = chainSteps(openRossi, pressButton(/^View survey/));
+const openLongSurvey = chainSteps(pressButton(/Wohnungseigent/), pressButton(/^View survey/));
 
 module.exports = {
-  blur,
+  blurInput,
   chainSteps,
-  choose,
+  chooseOption,
   failDatabase,
   failFiles,
-  fill,
-  focus,
+  fillInputs,
+  focusInput,
   openKeyboard,
   openLongSurvey,
   openPicker,
   openRossi,
   openSurvey,
-  press,
+  pressButton,
   scrollTo,
-  search,
-  select,
-  wait,
+  searchCustomers,
+  selectRadio,
+  waitForDelay,
 };

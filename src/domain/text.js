@@ -39,12 +39,12 @@ export function foldText(text) {
     .replace(FOLDABLE_CHARACTERS, (character) => FOLDED_CHARACTERS[character]);
 }
 
-export function pluralize(count, noun) {
+export function pluralizeNoun(count, noun) {
   return count === 1 ? noun : `${noun}s`;
 }
 
 export function formatCount(count, noun) {
-  return `${count} ${pluralize(count, noun)}`;
+  return `${count} ${pluralizeNoun(count, noun)}`;
 }
 
 /** An abbreviation such as RC3 keeps its capitals. */

@@ -21,7 +21,7 @@ import { useStoredData } from "../state/useStoredData";
 import { accents } from "../theme";
 
 function createAssistanceForm() {
-  const store = createFormStore({ values: toFormValues(ASSISTANCE_FIELDS), evaluate: validateAssistanceRequest });
+  const store = createFormStore({ values: toFormValues(ASSISTANCE_FIELDS), evaluateValues: validateAssistanceRequest });
   return createForm({ store, fields: ASSISTANCE_FIELDS });
 }
 
@@ -33,7 +33,7 @@ export default function AssistanceScreen() {
   const [isNoMailDialogOpen, setIsNoMailDialogOpen] = useState(false);
 
   async function handleSend() {
-    if (!form.validate()) return;
+    if (!form.validateValues()) return;
     const { values, markSaved } = form.store.getState();
     const outcome = await mailAssistanceRequest(adapters, values, attachedCustomer);
     // The text stays in the form, because Android reports success even after a cancel.
@@ -44,7 +44,7 @@ export default function AssistanceScreen() {
   }
 
   async function handleCopy() {
-    if (!form.validate()) return;
+    if (!form.validateValues()) return;
     const { values, markSaved } = form.store.getState();
     await copyAssistanceRequest(adapters, values, attachedCustomer);
     markSaved();

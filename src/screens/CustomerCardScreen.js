@@ -27,7 +27,7 @@ import { showChangeToast } from "../state/toastStore";
 import { accents } from "../theme";
 
 function createCustomerForm(customer) {
-  const store = createFormStore({ values: toFormValues(CUSTOMER_FIELDS, customer), evaluate: validateCustomer });
+  const store = createFormStore({ values: toFormValues(CUSTOMER_FIELDS, customer), evaluateValues: validateCustomer });
   return createForm({ store, fields: CUSTOMER_FIELDS });
 }
 
@@ -43,7 +43,7 @@ export default function CustomerCardScreen({ navigation, route }) {
   }, [customerId, form]);
 
   function handleNext() {
-    const result = form.submit((values) => createCustomer(adapters, values));
+    const result = form.submitValues((values) => createCustomer(adapters, values));
     if (!result) return;
     form.store.getState().markSaved();
     navigation.replace("SurveyElements", { customerId: result.customerId });
@@ -51,7 +51,7 @@ export default function CustomerCardScreen({ navigation, route }) {
   }
 
   function handleSave() {
-    const result = form.submit((values) => editCustomer(adapters, customerId, values));
+    const result = form.submitValues((values) => editCustomer(adapters, customerId, values));
     if (!result) return;
     form.store.getState().markSaved();
     navigation.goBack();

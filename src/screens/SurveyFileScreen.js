@@ -5,7 +5,7 @@ import CardRow from "../components/CardRow";
 import ContentList from "../components/ContentList";
 import Header from "../components/Header";
 import Screen from "../components/Screen";
-import { copySurveyWithToast } from "../components/survey/ShareActions";
+import { copySurveyWithToast } from "../components/survey/copySurveyWithToast";
 import { listSurveyBlocks } from "../domain/surveyText";
 import { loadSurvey } from "../services/surveys";
 import { useAdapters } from "../state/adapters";

@@ -39,7 +39,7 @@ function formatSubtitle(customer, positions) {
 export default function SurveyViewScreen({ navigation, route }) {
   const { customerId } = route.params;
   const adapters = useAdapters();
-  const [{ customer, positions, isFileStale }, reload] = useStoredData(loadSurveyWithFileState, customerId);
+  const [{ customer, positions, isFileStale }, reloadData] = useStoredData(loadSurveyWithFileState, customerId);
   const rows = useMemo(() => buildRows(positions), [positions]);
 
   const editPosition = useCallback(
@@ -50,7 +50,7 @@ export default function SurveyViewScreen({ navigation, route }) {
   function handleRetryFile() {
     if (rewriteSurveyFile(adapters, customerId)) showToast("The survey file is up to date");
     else showStorageErrorToast("The file still could not be written.");
-    reload();
+    reloadData();
   }
 
   const fileButton = (
@@ -78,7 +78,7 @@ export default function SurveyViewScreen({ navigation, route }) {
           accessory={fileButton}
         />
       }
-      footer={positions.length > 0 && <ShareActions customerId={customerId} onSettled={reload} />}
+      footer={positions.length > 0 && <ShareActions customerId={customerId} onSettled={reloadData} />}
     >
       <ContentList
         data={rows}

@@ -5,15 +5,15 @@ export function selectIsDirty({ values, savedValues }) {
 }
 
 /**
- * Holds one form's typed `values` and its `evaluation`, the result of `evaluate(values, context)`, which has `errors`.
+ * Holds one form's typed `values` and their `evaluation`: the result of `evaluateValues`, which has `errors`.
  * `savedValues` is null while the form holds a restored draft.
  * An error is shown while its key is in `revealedKeys`.
  */
-export function createFormStore({ values, savedValues = values, context = null, evaluate }) {
+export function createFormStore({ values, savedValues = values, context = null, evaluateValues }) {
   return createStore((set, get) => {
-    function update(changes) {
+    function updateState(changes) {
       const state = { ...get(), ...changes };
-      const evaluation = evaluate(state.values, state.context);
+      const evaluation = evaluateValues(state.values, state.context);
       set({ ...changes, evaluation, revealedKeys: state.revealedKeys.filter((key) => key in evaluation.errors) });
     }
 
@@ -21,15 +21,16 @@ export function createFormStore({ values, savedValues = values, context = null, 
       values,
       savedValues,
       context,
-      evaluation: evaluate(values, context),
+      evaluation: evaluateValues(values, context),
       revealedKeys: [],
       focusedKey: null,
 
-      changeValues: (changes) => update({ values: { ...get().values, ...changes } }),
+      changeValues: (changes) => updateState({ values: { ...get().values, ...changes } }),
       changeDefaults: (changes) =>
-        update({ values: { ...get().values, ...changes }, savedValues: { ...get().savedValues, ...changes } }),
-      setContext: (newContext) => update({ context: newContext }),
-      markSaved: (newValues = get().values) => update({ values: newValues, savedValues: newValues, revealedKeys: [] }),
+        updateState({ values: { ...get().values, ...changes }, savedValues: { ...get().savedValues, ...changes } }),
+      setContext: (newContext) => updateState({ context: newContext }),
+      markSaved: (newValues = get().values) =>
+        updateState({ values: newValues, savedValues: newValues, revealedKeys: [] }),
       revealAllErrors: () => set({ revealedKeys: Object.keys(get().evaluation.errors) }),
       recordFocus: (key) => set({ focusedKey: key }),
 

@@ -7,7 +7,7 @@ export function createSheetStore(kind, { context, savedValues, draftValues }) {
     values: { ...savedValues, ...draftValues },
     savedValues: draftValues ? null : savedValues,
     context,
-    evaluate(values, { usedPositionNumbers }) {
+    evaluateValues(values, { usedPositionNumbers }) {
       const { record, errors } = validatePosition(kind, values, usedPositionNumbers);
       return { record, errors, hints: listHints(kind, record), qualifiers: kind.getQualifiers(record) };
     },

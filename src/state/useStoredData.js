@@ -13,11 +13,11 @@ export function useRefocusEffect(callback) {
   );
 }
 
-/** Returns `[data, reload]` for the service function `load`. It runs on mount and when the screen regains focus. */
+/** Returns `[data, reloadData]` for the service function `load`. It runs on mount and when the screen regains focus. */
 export function useStoredData(load, argument) {
   const adapters = useAdapters();
   const loadData = () => load(adapters, argument);
-  const [data, reload] = useReducer(loadData, undefined, loadData);
-  useRefocusEffect(reload);
-  return [data, reload];
+  const [data, reloadData] = useReducer(loadData, undefined, loadData);
+  useRefocusEffect(reloadData);
+  return [data, reloadData];
 }

@@ -11,8 +11,8 @@ const MIN_TARGET_SIZE = 48;
 
 async function openWindowSheet(testContext, pageOptions) {
   const app = await openApp(testContext, pageOptions);
-  await app.press(/Famiglia Rossi/);
-  await app.press(/^Wooden window/);
+  await app.pressButton(/Famiglia Rossi/);
+  await app.pressButton(/^Wooden window/);
   return app;
 }
 
@@ -46,10 +46,10 @@ function listSmallTargets({ page }) {
 
 test("the invalid field, its error and Insert position are all above the keyboard", async (testContext) => {
   const app = await openWindowSheet(testContext, { viewport: ABOVE_KEYBOARD });
-  await app.press(/^Same as Pos/);
-  await app.select("Trapezoid");
+  await app.pressButton(/^Same as Pos/);
+  await app.selectRadio("Trapezoid");
 
-  await app.press("Insert position");
+  await app.pressButton("Insert position");
 
   const elements = [
     app.findByRole("textbox", "Second height"),
@@ -61,19 +61,19 @@ test("the invalid field, its error and Insert position are all above the keyboar
 
 test("submitting scrolls to a picker that is the first error", async (testContext) => {
   const app = await openWindowSheet(testContext, { viewport: ABOVE_KEYBOARD });
-  await app.fill({ Width: "1200", Height: "1400", "Rebate depth": "55" });
+  await app.fillInputs({ Width: "1200", Height: "1400", "Rebate depth": "55" });
 
-  await app.press("Insert position");
+  await app.pressButton("Insert position");
 
   assert.ok(await isFullyInView(app.page.getByText("Choose the opening")));
 });
 
 test("every choice of the last picker can be reached with the keyboard up", async (testContext) => {
   const app = await openWindowSheet(testContext, { viewport: { width: 320, height: 300 } });
-  await app.fill({ Width: "1200" });
+  await app.fillInputs({ Width: "1200" });
 
   for (const choice of ["Rough opening", "Existing frame", "Finished opening", "Other"]) {
-    await app.choose("Survey type", choice);
+    await app.chooseOption("Survey type", choice);
     assert.equal(await app.findByRole("combobox", /^Survey type/).getAttribute("aria-label"), `Survey type, ${choice}`);
   }
 });
@@ -97,7 +97,7 @@ test("tapping a pill focuses its field", async (testContext) => {
 test("at 320 pt with text at 200%, no measurement is cut off", async (testContext) => {
   const app = await openWindowSheet(testContext, { viewport: SMALL_SCREEN, query: "fontScale=2" });
 
-  await app.fill({ Position: "9999", Width: "6000", Height: "6000", "Rebate depth": "1000" });
+  await app.fillInputs({ Position: "9999", Width: "6000", Height: "6000", "Rebate depth": "1000" });
 
   const overflowingLabels = await app.page
     .getByRole("textbox")
@@ -126,7 +126,7 @@ for (const [screenName, buttonNames] of Object.entries({
   test(`every target on ${screenName} is at least 48 pt`, async (testContext) => {
     const app = await openApp(testContext);
 
-    for (const name of buttonNames) await app.press(name);
+    for (const name of buttonNames) await app.pressButton(name);
 
     assert.deepEqual(await listSmallTargets(app), []);
   });

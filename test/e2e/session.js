@@ -26,18 +26,18 @@ function readFiles({ page }) {
 }
 
 async function addCustomer(app, name) {
-  await app.press("New customer");
+  await app.pressButton("New customer");
   await app.waitForFocus("Name");
-  await app.type(name);
-  await app.press("Next");
+  await app.typeText(name);
+  await app.pressButton("Next");
 }
 
 /** Types each text into the field that has focus, pressing Next field in between. */
 async function typeMeasurements(app, textByLabel) {
   for (const [index, [label, text]] of Object.entries(textByLabel).entries()) {
-    if (index > 0) await app.press("Next field");
+    if (index > 0) await app.pressButton("Next field");
     await app.waitForFocus(label);
-    await app.type(text);
+    await app.typeText(text);
   }
 }
 

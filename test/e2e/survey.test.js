@@ -9,7 +9,7 @@ const SHAPED = { Width: "1000", Height: "1600", "Second height": "1300", "Rebate
 
 async function insertMeasurements(app, textByLabel) {
   await typeMeasurements(app, textByLabel);
-  await app.press("Insert position");
+  await app.pressButton("Insert position");
 }
 
 /** Resolves to the app on the wooden-window sheet, just after a first window in the kitchen. */
@@ -17,19 +17,19 @@ async function insertFirstWindow(testContext) {
   const app = await openApp(testContext, { query: "data=empty" });
   await app.page.clock.setFixedTime("2027-01-10T09:41Z");
   await addCustomer(app, "Test Rossi");
-  await app.press(/^Wooden window/);
-  await app.focus("Location");
-  await app.press("Kitchen");
+  await app.pressButton(/^Wooden window/);
+  await app.focusInput("Location");
+  await app.pressButton("Kitchen");
   await typeMeasurements(app, RECTANGLE);
-  await app.choose("Opening", "Side-hung, left");
-  await app.choose("Window type", "One sash");
-  await app.choose("Glass type", "Acoustic");
-  await app.press("Insert position");
+  await app.chooseOption("Opening", "Side-hung, left");
+  await app.chooseOption("Window type", "One sash");
+  await app.chooseOption("Glass type", "Acoustic");
+  await app.pressButton("Insert position");
   return app;
 }
 
 async function insertShapedWindow(app, shape) {
-  await app.select(shape);
+  await app.selectRadio(shape);
   await insertMeasurements(app, SHAPED);
 }
 
@@ -39,11 +39,11 @@ test("three windows and a correction give the exact file", async (testContext) =
   const app = await insertFirstWindow(testContext);
   await insertShapedWindow(app, "Arch");
   await insertShapedWindow(app, "Trapezoid");
-  await app.press("Done");
-  await app.press(/^View survey/);
-  await app.press(/Pos 2/);
-  await app.fill({ Width: "1020" });
-  await app.press("Save");
+  await app.pressButton("Done");
+  await app.pressButton(/^View survey/);
+  await app.pressButton(/Pos 2/);
+  await app.fillInputs({ Width: "1020" });
+  await app.pressButton("Save");
 
   const heading = "Wooden window – Kitchen\nDate: 2027-01-10\nSurvey type: Finished opening";
   const choices = "Opening: Side-hung, left\nWindow type: One sash\nGlass type: Acoustic";
@@ -101,8 +101,8 @@ test("a shaped window takes 4 taps, and 1 to change the shape", async (testConte
 test("an identical window takes 2 taps", async (testContext) => {
   const app = await insertFirstWindow(testContext);
 
-  await app.press("Same as Pos 1");
-  await app.press("Insert position");
+  await app.pressButton("Same as Pos 1");
+  await app.pressButton("Insert position");
 
   const [text] = Object.values(await readFiles(app));
   assert.equal(text.match(/Width: 1200 mm/g).length, 2);
@@ -112,8 +112,8 @@ test("a laser meter's metres and Enter key fill the measurements", async (testCo
   const app = await insertFirstWindow(testContext);
   await app.waitForFocus("Width");
 
-  await app.type("1.235\n0.850\n0.055\n");
-  await app.press("Insert position");
+  await app.typeText("1.235\n0.850\n0.055\n");
+  await app.pressButton("Insert position");
 
   const [text] = Object.values(await readFiles(app));
   assert.match(text, /Width: 1235 mm\nHeight: 850 mm\nRebate depth: 55 mm/);

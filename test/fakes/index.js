@@ -5,8 +5,8 @@ import { createFakeFileStore } from "./fileStore";
 import { createFakeClipboard, createFakeMailComposer, createFakeShareSheet } from "./sharing";
 
 /** A clock that stands still at `timestamp`, which a test may assign. */
-export function createFakeClock(timestamp = new Date(2027, 0, 10, 9, 41).getTime()) {
-  const clock = { timestamp, now: () => clock.timestamp };
+function createFakeClock() {
+  const clock = { timestamp: new Date(2027, 0, 10, 9, 41).getTime(), now: () => clock.timestamp };
   return clock;
 }
 

@@ -12,7 +12,14 @@ const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 100);
 const NO_FAILURE = { callIndex: 0, length: 0 };
 
 const stepArbitrary = fc.record({
-  type: fc.constantFrom(...Object.keys(OPERATIONS), "create", "insert", "insert", "rename", "restart"),
+  type: fc.constantFrom(
+    ...Object.keys(OPERATIONS),
+    "createCustomer",
+    "insertPosition",
+    "insertPosition",
+    "renameCustomer",
+    "restart",
+  ),
   index: fc.nat(9),
   name: fc.constantFrom("Rossi", "ROSSI", "Rossi 2", "Bianchi", "王伟"),
   kindId: fc.constantFrom(...KINDS.map(({ id }) => id)),

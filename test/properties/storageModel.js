@@ -21,30 +21,30 @@ async function clearScope(adapters, scope) {
 }
 
 export const OPERATIONS = {
-  create(adapters, model, { name }) {
+  createCustomer(adapters, model, { name }) {
     model.set(addCustomer(adapters, { name }), { name, positions: new Map() });
   },
 
-  rename(adapters, model, { index, name }) {
+  renameCustomer(adapters, model, { index, name }) {
     const [customerId, customer] = pickEntry(model, index);
     if (!customer) return;
     editCustomer(adapters, customerId, toFormValues(CUSTOMER_FIELDS, { name }));
     customer.name = name;
   },
 
-  insert(adapters, model, { index, kindId, widthMm }) {
+  insertPosition(adapters, model, { index, kindId, widthMm }) {
     const [customerId, customer] = pickEntry(model, index);
     customer?.positions.set(addPosition(adapters, customerId, kindId, { widthMm }), { kindId, widthMm });
   },
 
-  edit(adapters, model, { index, widthMm }) {
+  editPosition(adapters, model, { index, widthMm }) {
     const target = pickPosition(model, index);
     if (!target) return;
     savePosition(adapters, target.sheet, buildSheetValues(adapters, target.sheet, { widthMm }));
     target.position.widthMm = widthMm;
   },
 
-  delete(adapters, model, { index }) {
+  deletePosition(adapters, model, { index }) {
     const target = pickPosition(model, index);
     if (!target) return;
     deletePosition(adapters, target.sheet);

@@ -184,7 +184,7 @@ describe("with two namesakes and a shared survey", () => {
 
     fireEvent.press(getDeleteButton());
 
-    expect(getButton("Deleting…")).toBeBusy();
+    expect(getButton("Deleting")).toBeBusy();
     await advanceTime(0);
   });
 

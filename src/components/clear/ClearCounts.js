@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { formatCount, pluralize } from "../../domain/text";
+import { formatCount, pluralizeNoun } from "../../domain/text";
 import { accents, spacing } from "../../theme";
 import AppText from "../AppText";
 import CardRow from "../CardRow";
@@ -14,7 +14,7 @@ export default function ClearCounts({ plan }) {
             <AppText variant="figure" color={accents.error.color} maxFontSizeMultiplier={1.5}>
               {count}
             </AppText>
-            <AppText variant="secondary">{pluralize(count, noun)}</AppText>
+            <AppText variant="secondary">{pluralizeNoun(count, noun)}</AppText>
           </View>
         ))}
       </View>

@@ -9,7 +9,7 @@ import Input from "../form/Input";
 const LABEL = "Type DELETE to confirm";
 
 function getButtonLabel(plan, isDeleting) {
-  if (isDeleting) return "Deleting…";
+  if (isDeleting) return "Deleting";
   return plan?.customers.length > 0 ? `Delete ${plan.customers.length}` : "Delete";
 }
 

@@ -7,7 +7,7 @@ import { useForm } from "./formContext";
 const REVEAL_MARGIN = spacing.sm;
 
 /** Returns the scroll offset nearest to `offset` that shows each of `ranges` in turn; the last one has priority. */
-export function computeRevealOffset(offset, viewportHeight, ranges) {
+function computeRevealOffset(offset, viewportHeight, ranges) {
   const revealRange = (currentOffset, { top, bottom }) =>
     Math.min(Math.max(currentOffset, bottom + REVEAL_MARGIN - viewportHeight), top - REVEAL_MARGIN);
   return Math.max(ranges.reduce(revealRange, offset), 0);

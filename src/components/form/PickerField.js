@@ -14,7 +14,6 @@ import { useForm, useFormState } from "./formContext";
 import { ChoiceSymbol, PickerHeader, PickerOption } from "./PickerOption";
 import { selectBoxStyles } from "./selectBoxStyles";
 
-const MAX_LIST_WIDTH = 420;
 const NO_CHOICE = { value: "", label: "None" };
 
 // The dropdown mutates its items, so each picker gets its own.
@@ -26,15 +25,14 @@ function buildItems(field) {
 // The list is docked at the bottom of the window. Its anchored position is offset on edge-to-edge Android and can be
 // one row high, and mode="modal" is ignored on whatever the library takes for a tablet, low-density phones included.
 function useListFrame() {
-  const { contentWidth, windowWidth, windowHeight } = useLayout();
+  const { windowWidth, windowHeight } = useLayout();
   const insets = useSafeAreaInsets();
-  const width = Math.min(contentWidth, MAX_LIST_WIDTH);
-  const bottom = insets.bottom + spacing.lg;
+  const width = Math.min(windowWidth, sizes.maxContentWidth);
   return {
     width,
-    bottom,
     left: (windowWidth - width) / 2,
-    maxHeight: windowHeight - bottom - insets.top - sizes.touchTarget,
+    maxHeight: windowHeight - insets.top - sizes.touchTarget,
+    paddingBottom: insets.bottom + spacing.md,
   };
 }
 
@@ -115,9 +113,10 @@ const styles = StyleSheet.create({
   symbol: { marginRight: spacing.md },
   list: {
     position: "absolute",
+    bottom: 0,
     overflow: "hidden",
-    paddingBottom: spacing.md,
     borderWidth: 0,
-    borderRadius: radii.dialog,
+    borderTopLeftRadius: radii.dialog,
+    borderTopRightRadius: radii.dialog,
   },
 });

@@ -43,7 +43,7 @@ export function createForm({ store, fields, findNextKey }) {
   }
 
   /** Returns whether the form is valid. If it is not, shows every error and moves to the first. */
-  function validate() {
+  function validateValues() {
     const { evaluation, revealAllErrors } = store.getState();
     const firstInvalidField = fields.find(({ key }) => key in evaluation.errors);
     if (!firstInvalidField) return true;
@@ -55,12 +55,12 @@ export function createForm({ store, fields, findNextKey }) {
     return false;
   }
 
-  /** Calls `save(values)` on a valid form and returns its result, or null if nothing was saved. */
-  function submit(save) {
+  /** Calls `saveValues(values)` on a valid form and returns its result, or null if nothing was saved. */
+  function submitValues(saveValues) {
     const isDoubleTap = !selectIsDirty(store.getState()) && Date.now() - lastSavedAt < DOUBLE_TAP_WINDOW_MS;
-    if (isDoubleTap || !validate()) return null;
+    if (isDoubleTap || !validateValues()) return null;
     try {
-      const result = save(store.getState().values);
+      const result = saveValues(store.getState().values);
       lastSavedAt = Date.now();
       return result;
     } catch {
@@ -75,8 +75,8 @@ export function createForm({ store, fields, findNextKey }) {
     focusFieldAfterRender,
     focusNextField,
     scrollToField,
-    validate,
-    submit,
+    validateValues,
+    submitValues,
     changeValues: store.getState().changeValues,
     registerNode(key, nodeName, node) {
       nodesByKey[key][nodeName] = node;

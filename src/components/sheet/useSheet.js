@@ -46,10 +46,10 @@ export function useSheet(initialSheet) {
   // The toast's Edit button belongs to this sheet, so it leaves with it.
   useFocusEffect(useCallback(() => dismissToastWithAction, []));
 
-  const submitValues = () => form.submit((values) => savePosition(adapters, sheet, values));
+  const submitPosition = () => form.submitValues((values) => savePosition(adapters, sheet, values));
 
   function handleInsert() {
-    const result = submitValues();
+    const result = submitPosition();
     if (!result) return;
     const context = loadSheetContext(adapters, sheet);
     markSaved(buildValuesAfterInsert(kind, form.store.getState().values, context.nextPositionNo));
@@ -67,7 +67,7 @@ export function useSheet(initialSheet) {
   }
 
   function handleSave() {
-    const result = submitValues();
+    const result = submitPosition();
     if (result) closeSheet(formatSavedMessage(result.record), result);
   }
 

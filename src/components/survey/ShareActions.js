@@ -1,21 +1,17 @@
 import { useState } from "react";
-import { copySurveyText, exportSurvey, mailSurvey } from "../../services/sharing";
+import { exportSurvey, mailSurvey } from "../../services/sharing";
 import { useAdapters } from "../../state/adapters";
 import { showStorageErrorToast, showToast } from "../../state/toastStore";
 import ActionRow from "../ActionRow";
 import NoMailAppDialog from "../NoMailAppDialog";
-
-export async function copySurveyWithToast(adapters, customerId) {
-  await copySurveyText(adapters, customerId);
-  showToast("Survey text copied");
-}
+import { copySurveyWithToast } from "./copySurveyWithToast";
 
 /** `onSettled` runs after each attempt, which may have changed the share state or the file state. */
 export default function ShareActions({ customerId, onSettled }) {
   const adapters = useAdapters();
   const [isNoMailDialogOpen, setIsNoMailDialogOpen] = useState(false);
 
-  async function share(shareSurvey, handleUnavailable) {
+  async function runShare(shareSurvey, handleUnavailable) {
     const outcome = await shareSurvey(adapters, customerId);
     if (outcome === "fileFailed") showStorageErrorToast("The file could not be written, so nothing was shared.");
     if (outcome === "unavailable") handleUnavailable();
@@ -25,12 +21,12 @@ export default function ShareActions({ customerId, onSettled }) {
   const exportAction = {
     label: "Export file",
     icon: "export-variant",
-    onPress: () => share(exportSurvey, () => showToast("The share sheet could not be opened.", { tone: "error" })),
+    onPress: () => runShare(exportSurvey, () => showToast("The share sheet could not be opened.", { tone: "error" })),
   };
   const mailAction = {
     label: "Share by e-mail",
     icon: "email-outline",
-    onPress: () => share(mailSurvey, () => setIsNoMailDialogOpen(true)),
+    onPress: () => runShare(mailSurvey, () => setIsNoMailDialogOpen(true)),
   };
   const copyAction = {
     label: "Copy text",

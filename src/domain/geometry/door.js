@@ -75,7 +75,7 @@ export function buildDoorDrawing(record, canvas) {
   const { gap, viewer } = plan;
   // The pill is on the side of the wall that the leaf does not swing through.
   const wallPillCentre = {
-    x: planBounds.x + planBounds.width - 23,
+    x: planBounds.x + planBounds.width - 20,
     y: plan.swingsTowardsViewer ? gap.y - 17 : gap.y + gap.height + 17,
   };
   return {

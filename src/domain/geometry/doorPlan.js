@@ -1,7 +1,7 @@
 // A plan is seen from above, with the viewer below the wall and the room above it.
 import { getDoorMotion } from "./doorMotion";
 import {
-  clamp,
+  clampNumber,
   createClippedEllipse,
   createDot,
   createDoubleArrow,
@@ -69,8 +69,8 @@ export function buildDoorPlan(record, bounds) {
   const leafLength = Math.min(bounds.width, bounds.height) * 0.5;
   const isMeasured = record.widthMm && typeof record.wallThicknessMm === "number";
   const wallRatio = isMeasured ? record.wallThicknessMm / record.widthMm : TYPICAL_WALL_RATIO;
-  const wallThickness = leafLength * clamp(wallRatio, 0.2, 0.45);
-  const viewerRadius = clamp(leafLength * 0.09, 2.5, 5);
+  const wallThickness = leafLength * clampNumber(wallRatio, 0.2, 0.45);
+  const viewerRadius = clampNumber(leafLength * 0.09, 2.5, 5);
 
   const contentHeight = leafLength + wallThickness + viewerRadius * 4;
   const top = bounds.y + (bounds.height - contentHeight) / 2;
@@ -83,7 +83,7 @@ export function buildDoorPlan(record, bounds) {
   };
   const wallLength = gap.x - bounds.x;
   const viewer = { x: gap.x + leafLength / 2, y: top + contentHeight - viewerRadius };
-  const leafThickness = clamp(leafLength * 0.06, 2, 3.5) * (record.isArmoured ? 1.7 : 1);
+  const leafThickness = clampNumber(leafLength * 0.06, 2, 3.5) * (record.isArmoured ? 1.7 : 1);
 
   const primitives = [
     createRectangle({ ...gap, x: bounds.x, width: wallLength }, "wall"),

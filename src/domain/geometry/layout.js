@@ -1,4 +1,4 @@
-import { clamp, getCentre } from "./primitives";
+import { clampNumber, getCentre } from "./primitives";
 
 // A side is never drawn shorter than this share of the bounds, so that 100 × 6000 mm stays legible.
 const MIN_SIDE_RATIO = 0.2;
@@ -24,13 +24,13 @@ export function fitBox(widthMm, heightMm, bounds) {
 /** Returns the line and frame thicknesses that suit a drawing in `box`, from thumbnail to full size. */
 export function getStrokes(box, bounds) {
   if (bounds.height <= MAX_THUMBNAIL_HEIGHT) return { line: 1, frame: 3, hairline: 1, symbol: 0.75 };
-  const frame = Math.round(clamp(Math.min(box.width, box.height) * 0.07, 4, 8));
+  const frame = Math.round(clampNumber(Math.min(box.width, box.height) * 0.07, 4, 8));
   return { line: 2, frame, hairline: 1, symbol: 1 };
 }
 
 /** Returns the bounds of an elevation that has a plan to its right, and the bounds of that plan. */
 export function splitCanvas({ width, height }) {
-  const planWidth = clamp(width * 0.4, 104, 170);
+  const planWidth = clampNumber(width * 0.4, 104, 170);
   const elevationWidth = Math.min(width - planWidth - SIDE_MARGIN - 12, 160);
   const left = (width - (SIDE_MARGIN + elevationWidth + 12 + planWidth)) / 2;
   const innerHeight = height - TOP_MARGIN - BOTTOM_MARGIN;

@@ -91,6 +91,6 @@ export function getCentre({ x, y, width, height }) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-export function clamp(value, min, max) {
+export function clampNumber(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }

@@ -1,5 +1,5 @@
 import {
-  clamp,
+  clampNumber,
   createDoubleArrow,
   createLine,
   createOutlinedRectangle,
@@ -44,7 +44,7 @@ export function buildOpeningTriangle(sash, hingeSide, strokes) {
 function buildHandle(sash, hingeSide, strokes) {
   const { x, y } = getEdge(sash, OPPOSITE_SIDES[hingeSide]).middle;
   const thickness = strokes.line * 2;
-  const length = clamp((sash.bottom - sash.getTopY(x)) * 0.2, thickness, strokes.line * 9);
+  const length = clampNumber((sash.bottom - sash.getTopY(x)) * 0.2, thickness, strokes.line * 9);
   const direction = hingeSide === "right" || hingeSide === "bottom" ? 1 : -1;
   const offset = direction * strokes.line * 2.75 - thickness / 2;
   const box = ["left", "right"].includes(hingeSide)

@@ -1,6 +1,6 @@
 import { createVerticalDimension, createWidthDimension, fitBox, getStrokes, splitCanvas } from "./layout";
 import {
-  clamp,
+  clampNumber,
   createDashedRectangle,
   createLine,
   createOutlinedRectangle,
@@ -45,7 +45,7 @@ export function buildShutterElevation(record, bounds) {
   const boxHeightMm = record.lintelCoverHeightMm ?? TYPICAL_BOX_HEIGHT_MM;
   const outerBox = fitBox(record.widthMm ?? TYPICAL_WIDTH_MM, heightMm + boxHeightMm, insetBox(bounds, 2));
   const strokes = getStrokes(outerBox, bounds);
-  const rollerHeight = Math.round(outerBox.height * clamp(boxHeightMm / (heightMm + boxHeightMm), 0.06, 0.6));
+  const rollerHeight = Math.round(outerBox.height * clampNumber(boxHeightMm / (heightMm + boxHeightMm), 0.06, 0.6));
   const box = { ...outerBox, y: outerBox.y + rollerHeight, height: outerBox.height - rollerHeight };
 
   const innerBox = insetBox(box, strokes.line);
@@ -94,7 +94,7 @@ function buildShutterPlan(record, bounds) {
   const wallLength = bounds.width * 0.22;
   const gapWidth = bounds.width - 2 * wallLength;
   const depthRatio = (record.wallDepthMm ?? TYPICAL_WALL_DEPTH_MM) / (record.widthMm ?? TYPICAL_WIDTH_MM);
-  const depth = clamp(gapWidth * depthRatio, 34, 52);
+  const depth = clampNumber(gapWidth * depthRatio, 34, 52);
   const gap = { x: bounds.x + wallLength, y: bounds.height * 0.42 - depth / 2, width: gapWidth, height: depth };
   const primitives = [
     createRectangle({ ...gap, x: bounds.x, width: wallLength }, "wall"),

@@ -7,7 +7,7 @@ import {
   SIDE_MARGIN,
   TOP_MARGIN,
 } from "./layout";
-import { clamp, createDashedRectangle, createLine, insetBox } from "./primitives";
+import { clampNumber, createDashedRectangle, createLine, insetBox } from "./primitives";
 import { buildSashes } from "./sashes";
 import { getSilhouetteBuilder } from "./silhouette";
 
@@ -32,7 +32,7 @@ function fitOpening(record, bounds) {
   const greaterHeight = Math.max(height, secondHeight);
   const box = fitBox(width, greaterHeight, bounds);
   const scaledRise = (Math.abs(height - secondHeight) / greaterHeight) * box.height;
-  const rise = clamp(scaledRise, MIN_RISE, box.height * MAX_RISE_RATIO);
+  const rise = clampNumber(scaledRise, MIN_RISE, box.height * MAX_RISE_RATIO);
   return { ...box, rise, tallSide: secondHeight > height ? "right" : "left" };
 }
 

@@ -1,6 +1,6 @@
 import { defineChoiceField, defineMultilineField, defineSizeField, defineTextField } from "../fields";
 
-export const POSITION_NUMBER_FIELD = {
+const POSITION_NUMBER_FIELD = {
   key: "positionNo",
   label: "Position",
   type: "integer",
