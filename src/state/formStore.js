@@ -4,6 +4,16 @@ export function selectIsDirty({ values, savedValues }) {
   return savedValues === null || Object.keys(values).some((key) => values[key] !== savedValues[key]);
 }
 
+function listKeysToReveal(state, blurredKey) {
+  const { evaluation, values, revealedKeys } = state;
+  // An untouched form reveals nothing new: the app itself moves the focus into blank fields.
+  if (!selectIsDirty(state)) return revealedKeys;
+  // A change to one field can invalidate another that is already filled in.
+  return Object.keys(evaluation.errors).filter(
+    (key) => key === blurredKey || values[key] !== "" || revealedKeys.includes(key),
+  );
+}
+
 /**
  * Holds one form's typed `values` and their `evaluation`: the result of `evaluateValues`, which has `errors`.
  * `savedValues` is null while the form holds a restored draft.
@@ -36,12 +46,10 @@ export function createFormStore({ values, savedValues = values, context = null, 
 
       recordBlur(key) {
         const state = get();
-        // An untouched form shows no error: the app itself moves the focus into blank fields.
-        const errorKeys = selectIsDirty(state) ? Object.keys(state.evaluation.errors) : [];
-        // A change to one field can invalidate another that is already filled in.
-        const isDue = (errorKey) =>
-          errorKey === key || state.values[errorKey] !== "" || state.revealedKeys.includes(errorKey);
-        set({ focusedKey: state.focusedKey === key ? null : state.focusedKey, revealedKeys: errorKeys.filter(isDue) });
+        set({
+          focusedKey: state.focusedKey === key ? null : state.focusedKey,
+          revealedKeys: listKeysToReveal(state, key),
+        });
       },
     };
   });

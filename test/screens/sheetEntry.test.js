@@ -62,6 +62,15 @@ describe("errors", () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Enter the width");
   });
 
+  test("from a submit stay when the focus moves on an untouched sheet", async () => {
+    await renderWindowSheet();
+    await pressButton("Insert position");
+
+    fireEvent(getInput("Location"), "blur");
+
+    expect(screen.getByText("Enter the width")).toBeVisible();
+  });
+
   test("name a position number that is already used", async () => {
     await renderWindowSheet([["wood_window"]]);
 

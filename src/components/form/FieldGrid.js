@@ -11,6 +11,8 @@ import TextField from "./TextField";
 
 const CONTROLS_BY_TYPE = { choice: PickerField, date: DateField };
 const GUTTER = spacing.md;
+// Widths that sum to exactly 100% can exceed the row by a rounding error, and wrap.
+const ROUNDING_ALLOWANCE_PERCENT = 0.01;
 
 function packRows(fields, getRatio) {
   const rows = [];
@@ -35,7 +37,7 @@ export default function FieldGrid({ fields, trailingContent }) {
   const { isSingleColumn } = useLayout();
   const [initialKeys] = useState(() => fields.map(({ key }) => key));
   const getRatio = (field) => (isSingleColumn ? 1 : (field.widthRatio ?? 1));
-  const getCellStyle = (ratio) => [styles.cell, { width: `${ratio * 100}%` }];
+  const getCellStyle = (ratio) => [styles.cell, { width: `${ratio * 100 - ROUNDING_ALLOWANCE_PERCENT}%` }];
 
   function renderCell(field) {
     const Control = CONTROLS_BY_TYPE[field.type] ?? TextField;

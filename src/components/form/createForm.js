@@ -30,7 +30,12 @@ export function createForm({ store, fields, findNextKey }) {
 
   /** For a field that the current change is about to add, or that a closing picker still covers. */
   function focusFieldAfterRender(key) {
-    setTimeout(() => focusField(key), RENDER_DELAY_MS);
+    const initialKey = store.getState().focusedKey;
+    setTimeout(() => {
+      const { focusedKey } = store.getState();
+      const hasUserMovedOn = focusedKey !== null && focusedKey !== initialKey;
+      if (!hasUserMovedOn) focusField(key);
+    }, RENDER_DELAY_MS);
   }
 
   function focusNextField(currentKey) {

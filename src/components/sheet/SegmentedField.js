@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     padding: spacing.xs + 2,
     borderRadius: radii.button - spacing.xs,
   },
-  halfWidthSegment: { width: "50%" },
+  halfWidthSegment: { width: "45%" },
   selectedSegment: { backgroundColor: colors.surface, ...createCardShadow({ color: colors.text }) },
   label: { textAlign: "center" },
 });
