@@ -1,6 +1,6 @@
 const assert = require("node:assert/strict");
 const { test } = require("node:test");
-const { setUpPreview } = require("./session");
+const { setUpPreview } = require("./support");
 
 const openApp = setUpPreview();
 

@@ -1,6 +1,6 @@
 const assert = require("node:assert/strict");
 const { test } = require("node:test");
-const { addCustomer, countTaps, readFiles, setUpPreview, typeMeasurements } = require("./session");
+const { addCustomer, countTaps, readFiles, setUpPreview, typeMeasurements } = require("./support");
 
 const openApp = setUpPreview();
 
