@@ -8,6 +8,8 @@ function createPageActions(page) {
     await findByRole(role, name).click();
   }
 
+  const openPicker = (label) => tapElement("combobox", new RegExp(`^${label},`));
+
   return {
     page,
     counter,
@@ -15,11 +17,11 @@ function createPageActions(page) {
     pressButton: (name) => tapElement("button", name),
     selectRadio: (name) => tapElement("radio", name),
     focusInput: (name) => tapElement("textbox", name),
-    openPicker: (label) => tapElement("combobox", new RegExp(`^${label},`)),
+    openPicker,
     typeText: (text) => page.keyboard.type(text),
     waitForFocus: (label) => page.locator(`[aria-label="${label}"]:focus`).waitFor(),
     async chooseOption(label, choice) {
-      await tapElement("combobox", new RegExp(`^${label},`));
+      await openPicker(label);
       counter.tapCount += 1;
       await page.getByLabel(`${label} choices`).getByRole("radio", { name: choice, exact: true }).click();
     },

@@ -61,7 +61,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radii = { card: 20, dialog: 28, button: 16, input: 14, pill: 999 };
 export const sizes = { touchTarget: 48, input: 52, button: 54, maxContentWidth: 600 };
 
-// Text in the header, the action bar and the drawings grows less, so that the content keeps its room.
+// Text in headers, buttons and toasts grows less, so that the content keeps its room.
 export const FIXED_AREA_MAX_FONT_SCALE = 1.3;
 
 /** A centred column with the screen margin. */

@@ -1,6 +1,11 @@
 import { accents } from "../theme";
 import MessageDialog from "./MessageDialog";
 
+/** Returns the props of the Delete button that opens this dialog. */
+export function buildDeleteAction(onPress) {
+  return { label: "Delete", icon: "trash-can-outline", accent: accents.error, onPress };
+}
+
 export default function DeleteDialog({ title, message, confirmLabel, isBusy, onConfirm, onDismiss }) {
   return (
     <MessageDialog

@@ -3,7 +3,7 @@ import ActionRow from "../components/ActionRow";
 import AttachmentOption from "../components/AttachmentOption";
 import Banner from "../components/Banner";
 import Card from "../components/Card";
-import { createForm } from "../components/form/createForm";
+import { createRecordForm } from "../components/form/createForm";
 import FieldGrid from "../components/form/FieldGrid";
 import { FormContext } from "../components/form/formContext";
 import FormScrollView from "../components/form/FormScrollView";
@@ -11,24 +11,17 @@ import UnsavedChangesGuard from "../components/form/UnsavedChangesGuard";
 import Header from "../components/Header";
 import NoMailAppDialog from "../components/NoMailAppDialog";
 import Screen from "../components/Screen";
-import { toFormValues } from "../domain/fields";
 import { ASSISTANCE_FIELDS, validateAssistanceRequest } from "../domain/mail";
 import { copyAssistanceRequest, loadAssistanceOptions, mailAssistanceRequest } from "../services/assistance";
 import { useAdapters } from "../state/adapters";
-import { createFormStore } from "../state/formStore";
 import { showStorageErrorToast, showToast } from "../state/toastStore";
 import { useStoredData } from "../state/useStoredData";
 import { accents } from "../theme";
 
-function createAssistanceForm() {
-  const store = createFormStore({ values: toFormValues(ASSISTANCE_FIELDS), evaluateValues: validateAssistanceRequest });
-  return createForm({ store, fields: ASSISTANCE_FIELDS });
-}
-
 export default function AssistanceScreen() {
   const adapters = useAdapters();
   const [{ supportEmail, latestCustomer }] = useStoredData(loadAssistanceOptions);
-  const [form] = useState(createAssistanceForm);
+  const [form] = useState(() => createRecordForm(ASSISTANCE_FIELDS, validateAssistanceRequest));
   const [attachedCustomer, setAttachedCustomer] = useState(null);
   const [isNoMailDialogOpen, setIsNoMailDialogOpen] = useState(false);
 

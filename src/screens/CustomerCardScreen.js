@@ -3,7 +3,8 @@ import { View } from "react-native";
 import ActionRow from "../components/ActionRow";
 import Card from "../components/Card";
 import DeleteCustomerDialog from "../components/customers/DeleteCustomerDialog";
-import { createForm } from "../components/form/createForm";
+import { buildDeleteAction } from "../components/DeleteDialog";
+import { createRecordForm } from "../components/form/createForm";
 import FieldGrid from "../components/form/FieldGrid";
 import { FormContext } from "../components/form/formContext";
 import FormScrollView from "../components/form/FormScrollView";
@@ -18,24 +19,16 @@ import {
   IDENTITY_FIELDS,
   validateCustomer,
 } from "../domain/customer";
-import { toFormValues } from "../domain/fields";
 import { createCustomer, editCustomer } from "../services/customers";
 import { loadSurveyOverview } from "../services/surveys";
 import { useAdapters } from "../state/adapters";
-import { createFormStore } from "../state/formStore";
 import { showChangeToast } from "../state/toastStore";
-import { accents } from "../theme";
-
-function createCustomerForm(customer) {
-  const store = createFormStore({ values: toFormValues(CUSTOMER_FIELDS, customer), evaluateValues: validateCustomer });
-  return createForm({ store, fields: CUSTOMER_FIELDS });
-}
 
 export default function CustomerCardScreen({ navigation, route }) {
   const { customerId } = route.params;
   const adapters = useAdapters();
   const [overview] = useState(() => customerId && loadSurveyOverview(adapters, customerId));
-  const [form] = useState(() => createCustomerForm(overview?.customer));
+  const [form] = useState(() => createRecordForm(CUSTOMER_FIELDS, validateCustomer, overview?.customer));
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 
   useEffect(() => {
@@ -60,12 +53,7 @@ export default function CustomerCardScreen({ navigation, route }) {
 
   const footer = customerId ? (
     <ActionRow
-      secondary={{
-        label: "Delete",
-        icon: "trash-can-outline",
-        accent: accents.error,
-        onPress: () => setIsDeleteDialogOpen(true),
-      }}
+      secondary={buildDeleteAction(() => setIsDeleteDialogOpen(true))}
       primary={{ label: "Save", onPress: handleSave }}
     />
   ) : (

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import DeleteDialog from "../components/DeleteDialog";
+import DeleteDialog, { buildDeleteAction } from "../components/DeleteDialog";
 import { FormContext } from "../components/form/formContext";
 import FormScrollView from "../components/form/FormScrollView";
 import UnsavedChangesGuard from "../components/form/UnsavedChangesGuard";
@@ -13,7 +13,7 @@ import SheetHeader from "../components/sheet/SheetHeader";
 import SheetSection from "../components/sheet/SheetSection";
 import { useSheet } from "../components/sheet/useSheet";
 import { SURVEY_FIELDS } from "../domain/kinds/commonFields";
-import { accents, kindAccents } from "../theme";
+import { kindAccents } from "../theme";
 
 /** The survey sheet of every kind. The route's params are `{ customerId, kindId, positionId }`. */
 export default function PositionSheetScreen({ navigation, route }) {
@@ -22,12 +22,7 @@ export default function PositionSheetScreen({ navigation, route }) {
 
   const actions = editedPositionNo
     ? {
-        secondary: {
-          label: "Delete",
-          icon: "trash-can-outline",
-          accent: accents.error,
-          onPress: () => setIsDeleteDialogOpen(true),
-        },
+        secondary: buildDeleteAction(() => setIsDeleteDialogOpen(true)),
         primary: { label: "Save", onPress: handleSave },
       }
     : {

@@ -5,10 +5,9 @@ import CardRow from "../components/CardRow";
 import ContentList from "../components/ContentList";
 import Header from "../components/Header";
 import Screen from "../components/Screen";
-import { copySurveyWithToast } from "../components/survey/copySurveyWithToast";
+import { useCopySurveyAction } from "../components/survey/useCopySurveyAction";
 import { listSurveyBlocks } from "../domain/surveyText";
 import { loadSurvey } from "../services/surveys";
-import { useAdapters } from "../state/adapters";
 import { useStoredData } from "../state/useStoredData";
 import { colors, fonts, spacing } from "../theme";
 
@@ -26,14 +25,9 @@ function TextBlock({ text }) {
 
 export default function SurveyFileScreen({ route }) {
   const { customerId } = route.params;
-  const adapters = useAdapters();
   const [survey] = useStoredData(loadSurvey, customerId);
   const blocks = listSurveyBlocks(survey);
-  const copyAction = {
-    label: "Copy text",
-    icon: "content-copy",
-    onPress: () => copySurveyWithToast(adapters, customerId),
-  };
+  const copyAction = useCopySurveyAction(customerId);
 
   return (
     <Screen

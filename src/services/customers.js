@@ -1,11 +1,10 @@
 import { getCustomer, insertCustomer, listCustomers, updateCustomer } from "../database/customers";
-import { enqueueFileWrite, enqueueReplacedFileDeletion, isFileNameReserved } from "../database/fileOperations";
-import { runTransaction } from "../database/transaction";
+import { enqueueReplacedFileDeletion, isFileNameReserved } from "../database/fileOperations";
 import { validateCustomer } from "../domain/customer";
 import { toCalendarDate } from "../domain/dates";
 import { buildFileName, buildSlug, parseCreationDate } from "../domain/fileNames";
 import { requireValidRecord } from "../domain/validation";
-import { completeSurveyFileWrite } from "./surveyFiles";
+import { commitSurveyChange } from "./surveyChanges";
 
 export function loadCustomers({ database }) {
   return listCustomers(database);
@@ -23,30 +22,25 @@ function chooseFileNameAfterEdit(adapters, customer, newName) {
 
 /** Stores a new customer and writes the file. Throws, storing nothing, if the database write fails. */
 export function createCustomer(adapters, values) {
-  const { database, clock } = adapters;
   const record = requireValidRecord(validateCustomer(values));
   const customerId = adapters.createId();
-  const now = clock.now();
-
-  runTransaction(database, () => {
-    const fileName = buildFileName(record.name, toCalendarDate(now), (name) => isFileNameAvailable(adapters, name));
-    insertCustomer(database, { ...record, id: customerId, fileName }, now);
-    enqueueFileWrite(database, customerId);
+  const isFileWritten = commitSurveyChange(adapters, customerId, (timestamp) => {
+    const isAvailable = (fileName) => isFileNameAvailable(adapters, fileName);
+    const fileName = buildFileName(record.name, toCalendarDate(timestamp), isAvailable);
+    insertCustomer(adapters.database, { ...record, id: customerId, fileName }, timestamp);
   });
-  return { customerId, isFileWritten: completeSurveyFileWrite(adapters, customerId) };
+  return { customerId, isFileWritten };
 }
 
 /** Updates a customer and rewrites the file. Throws, storing nothing, if the database write fails. */
 export function editCustomer(adapters, customerId, values) {
-  const { database, clock } = adapters;
+  const { database } = adapters;
   const record = requireValidRecord(validateCustomer(values));
-
-  runTransaction(database, () => {
+  const isFileWritten = commitSurveyChange(adapters, customerId, (timestamp) => {
     const customer = getCustomer(database, customerId);
     const fileName = chooseFileNameAfterEdit(adapters, customer, record.name);
-    updateCustomer(database, { ...record, id: customerId, fileName }, clock.now());
+    updateCustomer(database, { ...record, id: customerId, fileName }, timestamp);
     if (fileName !== customer.fileName) enqueueReplacedFileDeletion(database, customerId, customer.fileName);
-    enqueueFileWrite(database, customerId);
   });
-  return { customerId, isFileWritten: completeSurveyFileWrite(adapters, customerId) };
+  return { isFileWritten };
 }

@@ -3,14 +3,13 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { OTHER } from "../../domain/fields";
-import { selectVisibleError } from "../../state/formStore";
 import { colors, radii, sizes, spacing, typography } from "../../theme";
 import { useAccent } from "../accent";
 import Icon from "../Icon";
 import Touchable from "../Touchable";
 import { useLayout } from "../useLayout";
 import FieldLabel, { formatFieldLabel } from "./FieldLabel";
-import { useForm, useFormState } from "./formContext";
+import { useForm, useFormState, useHasVisibleError } from "./formContext";
 import { ChoiceSymbol, PickerHeader, PickerOption } from "./PickerOption";
 import { selectBoxStyles } from "./selectBoxStyles";
 
@@ -42,7 +41,7 @@ function PickerField({ field }) {
   const accent = useAccent();
   const listFrame = useListFrame();
   const value = useFormState((state) => state.values[key]);
-  const hasError = useFormState((state) => Boolean(selectVisibleError(state, key)));
+  const hasError = useHasVisibleError(key);
   const items = useMemo(() => buildItems(field), [field]);
   const dropdownRef = useRef(null);
   const showsSymbol = field.buildSymbol && !field.widthRatio && value !== "" && value !== OTHER;

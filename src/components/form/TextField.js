@@ -1,11 +1,10 @@
 import { memo } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { countCharacters } from "../../domain/text";
-import { selectVisibleError } from "../../state/formStore";
 import { accents, spacing } from "../../theme";
 import AppText from "../AppText";
 import FieldLabel, { formatFieldLabel } from "./FieldLabel";
-import { useForm, useFormState } from "./formContext";
+import { useForm, useFormState, useHasVisibleError } from "./formContext";
 import Input from "./Input";
 
 const NEXT_FIELD_PROPS = { returnKeyType: "next", submitBehavior: "submit" };
@@ -43,7 +42,7 @@ function TextField({ field }) {
   const { key } = field;
   const form = useForm();
   const value = useFormState((state) => state.values[key]);
-  const hasError = useFormState((state) => Boolean(selectVisibleError(state, key)));
+  const hasError = useHasVisibleError(key);
   const qualifier = useFormState(
     ({ evaluation: { qualifiers } }) => qualifiers?.[key]?.shortText ?? qualifiers?.[key]?.text,
   );

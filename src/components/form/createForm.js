@@ -1,5 +1,6 @@
 import { AccessibilityInfo, Keyboard } from "react-native";
-import { selectIsDirty } from "../../state/formStore";
+import { toFormValues } from "../../domain/fields";
+import { createFormStore, selectIsDirty } from "../../state/formStore";
 import { showStorageErrorToast } from "../../state/toastStore";
 
 const DOUBLE_TAP_WINDOW_MS = 700;
@@ -90,4 +91,9 @@ export function createForm({ store, fields, findNextKey }) {
       scroller = newScroller;
     },
   };
+}
+
+/** Creates a form of `fields` that starts from `record`, or blank, and needs no context. */
+export function createRecordForm(fields, evaluateValues, record) {
+  return createForm({ store: createFormStore({ values: toFormValues(fields, record), evaluateValues }), fields });
 }

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { describeDrawing, formatCaption } from "../../domain/positionSummary";
-import { selectVisibleError } from "../../state/formStore";
 import { accents, spacing } from "../../theme";
 import AppText from "../AppText";
 import Dimension from "../drawing/Dimension";
 import Figure from "../drawing/Figure";
-import { useForm, useFormState } from "../form/formContext";
+import { useForm, useFormState, useHasVisibleError } from "../form/formContext";
 import { useLayout } from "../useLayout";
 
 const CANVAS_HEIGHT = 196;
@@ -15,7 +14,7 @@ const PLACEHOLDERS = { widthMm: "Width", heightMm: "Height", height2Mm: "2nd" };
 function FieldDimension({ dimension, valueMm }) {
   const form = useForm();
   const isFocused = useFormState((state) => state.focusedKey === dimension.key);
-  const isInvalid = useFormState((state) => Boolean(selectVisibleError(state, dimension.key)));
+  const isInvalid = useHasVisibleError(dimension.key);
   return (
     <Dimension
       dimension={dimension}

@@ -4,7 +4,7 @@ import { useAdapters } from "../../state/adapters";
 import { showStorageErrorToast, showToast } from "../../state/toastStore";
 import ActionRow from "../ActionRow";
 import NoMailAppDialog from "../NoMailAppDialog";
-import { copySurveyWithToast } from "./copySurveyWithToast";
+import { useCopySurveyAction } from "./useCopySurveyAction";
 
 /** `onSettled` runs after each attempt, which may have changed the share state or the file state. */
 export default function ShareActions({ customerId, onSettled }) {
@@ -28,11 +28,7 @@ export default function ShareActions({ customerId, onSettled }) {
     icon: "email-outline",
     onPress: () => runShare(mailSurvey, () => setIsNoMailDialogOpen(true)),
   };
-  const copyAction = {
-    label: "Copy text",
-    icon: "content-copy",
-    onPress: () => copySurveyWithToast(adapters, customerId),
-  };
+  const copyAction = useCopySurveyAction(customerId);
 
   return (
     <>

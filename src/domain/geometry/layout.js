@@ -49,7 +49,7 @@ export function createWidthDimension(box) {
   return createDimension("widthMm", { x: box.x, y }, { x: box.x + box.width, y });
 }
 
-export function createVerticalDimension(key, box, side, topY, bottomY = box.y + box.height) {
+export function createVerticalDimension(key, box, side, topY) {
   const x = side === "left" ? box.x - SIDE_DIMENSION_OFFSET : box.x + box.width + SIDE_DIMENSION_OFFSET;
-  return createDimension(key, { x, y: topY }, { x, y: bottomY });
+  return createDimension(key, { x, y: topY }, { x, y: box.y + box.height });
 }
